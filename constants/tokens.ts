@@ -1,0 +1,28 @@
+/** Every colour of the app, its documents and the console. Text pairs all meet WCAG AA. */
+export const palette = {
+  accent: '#3A78B5',
+  /** Accent for text and pressed fills: the plain accent fails AA as text on tints. */
+  deep: '#295E94',
+  tint: '#DCEEFF',
+  wash: '#EAF0FE',
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  inset: '#F1F5F9',
+  rule: '#E2E8F0',
+  edge: '#8190A5',
+  title: '#0F172A',
+  body: '#1E293B',
+  /** Secondary text on the page and on cards. */
+  muted: '#64748B',
+  /** Secondary text on insets and tints. */
+  slate: '#475569',
+  green: '#15803D',
+  greenWash: '#F0FDF4',
+  amber: '#B45309',
+  amberWash: '#FFFBEB',
+  red: '#B91C1C',
+  redWash: '#FEF2F2',
+  navy: '#14304F',
+} as const;
+
+export const COLUMN_WIDTH = 720;

@@ -1,0 +1,74 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const AREAS = ['home', 'estimate', 'mail', 'orders', 'archive', 'library', 'help', 'profile'];
+
+/** What each folder may import, besides itself. docs/architecture.md explains the layers. */
+const MAY_IMPORT = {
+  app: ['components', 'hooks', 'global.css'],
+  'components/shell': ['components', 'hooks', 'stores', 'domain', 'constants', 'assets'],
+  ...Object.fromEntries(
+    AREAS.map((area) => [`components/${area}`, ['components/common', 'hooks', 'stores', 'domain', 'constants']]),
+  ),
+  'components/common': ['constants'],
+  hooks: ['stores', 'services', 'domain', 'constants'],
+  stores: ['services', 'domain'],
+  services: ['domain'],
+  domain: [],
+  constants: [],
+  server: ['domain/catalog', 'domain/numbers.ts', 'domain/reading.ts', 'domain/text.ts', 'constants', 'package.json'],
+};
+
+const TESTS = ['**/*.test.*', 'tests/**', 'e2e/**', 'bench/**'];
+const APP = ['app', 'components', 'constants', 'domain', 'hooks', 'services', 'stores'].map((name) => `${name}/**`);
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'data'] },
+  expo,
+  { files: ['*.js', 'plugins/**', 'scripts/**', 'server/**', ...TESTS], languageOptions: { globals: globals.node } },
+  { files: ['**/*.test.*', 'tests/**'], languageOptions: { globals: globals.jest } },
+  // React's rules mistake Playwright's fixtures and Hono's JSX for React.
+  { files: ['e2e/**', 'server/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'react/jsx-key': 'off' } },
+  // These libraries document their default export as the way in.
+  { rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+            target,
+            from: '.',
+            except: [target, 'node_modules', ...allowed],
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: APP,
+    ignores: [...TESTS, 'services/catalog/client.ts'],
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'crypto', 'structuredClone'],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'axios', message: 'services/catalog/client.ts is the one HTTP client.' }],
+          patterns: ['@react-navigation/*', 'node:*'],
+        },
+      ],
+    },
+  },
+  {
+    files: ['domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', 'axios', 'zustand', 'node:*'] }],
+    },
+  },
+]);

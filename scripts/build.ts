@@ -1,0 +1,61 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
+import { runExpo } from './expo';
+
+const WEB = 'dist/web';
+const STAMP = 'dist/web.hash';
+const APP_SOURCES = [
+  ...['app', 'assets', 'components', 'constants', 'domain', 'hooks', 'public', 'services', 'stores'],
+  ...['app.json', 'babel.config.js', 'global.css', 'metro.config.js', 'package-lock.json', 'tailwind.config.ts'],
+  'scripts/build.ts',
+];
+
+function filesUnder(path: string): string[] {
+  return statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
+}
+
+function sourceHash(): string {
+  const hash = createHash('sha256');
+  for (const file of APP_SOURCES.flatMap(filesUnder).filter((name) => !/\.test\.tsx?$/.test(name))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+async function buildApp(): Promise<void> {
+  const hash = sourceHash();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
+  rmSync(STAMP, { force: true });
+  runExpo(['export', '--platform', 'web', '--output-dir', WEB]);
+  // The service worker lets a browser reopen the app with no signal.
+  await generateSW({
+    globDirectory: WEB,
+    globPatterns: ['**/*.{html,js,css,ttf,ico,png,webmanifest}'],
+    globIgnores: [],
+    swDest: join(WEB, 'sw.js'),
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(admin|catalog|health|media)(\/|\?|$)/],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  writeFileSync(STAMP, hash);
+}
+
+async function main(): Promise<void> {
+  await buildApp();
+  await build({
+    entryPoints: ['server/cli.ts'],
+    outfile: 'dist/cli.mjs',
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+  });
+}
+
+void main();
