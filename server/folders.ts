@@ -1,0 +1,15 @@
+import { join } from 'node:path';
+
+export type Folders = Record<'web' | 'migrations' | 'sampleMedia' | 'data' | 'database' | 'photos', string>;
+
+/** Where everything lives: what ships in the package, and what the supplier keeps in the data folder. */
+export function foldersOf(packageRoot: string, dataDir: string): Folders {
+  return {
+    web: join(packageRoot, 'dist/web'),
+    migrations: join(packageRoot, 'server/migrations'),
+    sampleMedia: join(packageRoot, 'server/sample/media'),
+    data: dataDir,
+    database: join(dataDir, 'catalog.db'),
+    photos: join(dataDir, 'photos'),
+  };
+}

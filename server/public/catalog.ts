@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import type { Article, MediaItem, Product, SupportConfig } from '../../domain/catalog/schemas';
+import { currentContacts, listArticles, listMedia, listProducts } from '../db/lists';
+import type { Db } from '../db/open';
+
+const sampleMark = (sample: boolean): true | undefined => sample || undefined;
+
+const CALLS = {
+  products: (db: Db): Product[] =>
+    listProducts(db).map(({ version, sample, ...product }) => ({ ...product, sample: sampleMark(sample) })),
+  media: (db: Db): MediaItem[] =>
+    listMedia(db).map(({ version, sample, url, durationSeconds, ...item }) =>
+      durationSeconds === null
+        ? { ...item, imageUrl: url }
+        : { ...item, videoId: item.id, videoUrl: url, durationSeconds },
+    ),
+  articles: (db: Db): Article[] => listArticles(db).map(({ version, sample, ...article }) => article),
+  support: (db: Db): SupportConfig => {
+    const { id, version, sample, ...support } = currentContacts(db);
+    return { ...support, sample: sampleMark(sample) };
+  },
+};
+
+type HeaderSet = Record<string, string>;
+type Encoded = { body: Uint8Array; headers: HeaderSet };
+type ReadyReply = { tag: string; unchanged: HeaderSet; plain: Encoded; gzip: Encoded };
+
+function readyReply(content: unknown): ReadyReply {
+  const json = Buffer.from(JSON.stringify(content));
+  const tag = `"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
+  const unchanged = {
+    'Access-Control-Allow-Origin': '*',
+    // With no-cache a phone must ask each time, so its HTTP cache cannot pass for a connection.
+    'Cache-Control': 'no-cache',
+    ETag: `W/${tag}`,
+    Vary: 'Accept-Encoding',
+  };
+  const encoded = (body: Uint8Array, encoding?: HeaderSet): Encoded => ({
+    body,
+    headers: { ...unchanged, ...encoding, 'Content-Type': 'application/json', 'Content-Length': `${body.length}` },
+  });
+  return { tag, unchanged, plain: encoded(json), gzip: encoded(gzipSync(json), { 'Content-Encoding': 'gzip' }) };
+}
+
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
+
+/**
+ * The four public calls. Each reply is built once, until `forget` is called. Hono's cors, etag and
+ * compress middleware would redo that work on every request.
+ */
+export function catalogApi(db: Db): { routes: Hono; forget: () => void } {
+  const routes = new Hono();
+  const ready = new Map<string, ReadyReply>();
+
+  for (const [name, read] of Object.entries(CALLS)) {
+    routes.get(`/${name}`, (c) => {
+      const reply = ready.get(name) ?? readyReply(read(db));
+      ready.set(name, reply);
+      if (c.req.header('if-none-match')?.includes(reply.tag)) {
+        return new Response(null, { status: 304, headers: reply.unchanged });
+      }
+      const { body, headers } = ACCEPTS_GZIP.test(c.req.header('accept-encoding') ?? '') ? reply.gzip : reply.plain;
+      return new Response(body, { headers });
+    });
+  }
+  routes.options('/*', cors({ allowMethods: ['GET', 'HEAD'] }));
+
+  return { routes, forget: () => ready.clear() };
+}

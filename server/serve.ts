@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { createApp } from './app';
+import { openDatabase } from './db/open';
+import type { Folders } from './folders';
+import { addSampleOnce } from './sample/content';
+import type { Settings } from './settings';
+
+const SHUTDOWN_GRACE_MS = 3000;
+
+function announce(server: Server, folders: Folders): void {
+  const { address, port } = server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(address) ? 'localhost' : address;
+  const origin = `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+  const lines = [
+    `App:            ${origin}/`,
+    `Catalog API:    ${origin}/catalog/products`,
+    `Admin console:  ${origin}/admin`,
+    `Data folder:    ${folders.data}`,
+  ];
+  if (['127.0.0.1', '::1'].includes(address)) {
+    lines.push('Only this computer can connect. For phones on your network, start with HOST=0.0.0.0.');
+  }
+  console.log(lines.join('\n'));
+}
+
+export async function serveCatalog(settings: Settings, folders: Folders): Promise<void> {
+  const db = openDatabase(folders);
+  addSampleOnce(db);
+
+  const server = createServer(getRequestListener(createApp(db, folders).fetch));
+  await once(server.listen(settings.port, settings.host), 'listening');
+
+  const stop = (): void => {
+    server.close(() => db.$client.close());
+    setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  };
+  process.once('SIGINT', stop).once('SIGTERM', stop);
+  announce(server, folders);
+}
