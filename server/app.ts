@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
+import { adminConsole } from './admin/console';
 import type { Db } from './db/open';
 import type { Folders } from './folders';
 import { catalogApi } from './public/catalog';
@@ -13,6 +14,7 @@ export function createApp(db: Db, folders: Folders): Hono {
     new Hono()
       .route('/catalog', catalog.routes)
       .route('/', mediaFiles(folders))
+      .route('/admin', adminConsole(db, folders.photos, catalog.forget))
       .get('/health', (c) => {
         db.get(sql`select 1 from contacts`);
         return c.json({ status: 'ok' }, 200, { 'Cache-Control': 'no-store' });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
+import { settlePassword } from './admin/access/password';
 import { createApp } from './app';
 import { openDatabase } from './db/open';
 import type { Folders } from './folders';
@@ -29,6 +30,7 @@ function announce(server: Server, folders: Folders): void {
 export async function serveCatalog(settings: Settings, folders: Folders): Promise<void> {
   const db = openDatabase(folders);
   addSampleOnce(db);
+  await settlePassword(db, settings.adminPassword);
 
   const server = createServer(getRequestListener(createApp(db, folders).fetch));
   await once(server.listen(settings.port, settings.host), 'listening');

@@ -1,0 +1,50 @@
+import { Hono, type Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { Stored } from '../db/records';
+import { editorPage, editPage, newRecordId, saveForm, type Editor } from './editor';
+import { confirmView } from './views/form';
+import { consolePage, doneWith, type Page } from './views/page';
+
+/** The record that the path names. */
+export function namedRecord<Own>(c: Context, editor: Editor<Own>): Stored<Own> {
+  const stored = editor.records.find(c.req.param('id') ?? '');
+  if (!stored) throw new HTTPException(404, { message: `There is no such ${editor.noun}. It may have been deleted.` });
+  return stored;
+}
+
+function deleteRoutes<Own>(editor: Editor<Own>): Hono {
+  const path = `/admin/${editor.section}`;
+
+  function question(c: Context, stored: Stored<Own>, warning = ''): Page {
+    const body = confirmView({
+      text: `${warning}${editor.titleOf(stored)} will leave the app. This cannot be undone.`,
+      action: `${path}/${stored.id}/delete?version=${stored.version}`,
+      button: `Delete ${editor.noun}`,
+      cancel: `${path}/${stored.id}`,
+    });
+    return consolePage(c, editor.section, { title: `Delete this ${editor.noun}?`, body });
+  }
+
+  return new Hono()
+    .get('/:id/delete', (c) => question(c, namedRecord(c, editor)))
+    .post('/:id/delete', (c) => {
+      const stored = editor.records.find(c.req.param('id'));
+      if (!stored) return doneWith(c, `The ${editor.noun} is deleted.`, path);
+      if (`${stored.version}` !== c.req.query('version')) {
+        c.status(409);
+        return question(c, stored, 'Not deleted: someone has just changed it. If you go on, ');
+      }
+      editor.records.remove(stored.id);
+      return doneWith(c, `Deleted ${editor.titleOf(stored)}.`, path);
+    });
+}
+
+/** The add, edit and delete pages of one kind of record. */
+export function recordRoutes<Own>(editor: Editor<Own>): Hono {
+  const routes = new Hono()
+    .get('/new', (c) => editorPage(c, editor, { id: newRecordId(), typed: {} }))
+    .post('/new', (c) => saveForm(c, editor))
+    .get('/:id', (c) => editPage(c, editor, namedRecord(c, editor)))
+    .post('/:id', (c) => saveForm(c, editor, c.req.param('id')));
+  return editor.deletable ? routes.route('/', deleteRoutes(editor)) : routes;
+}

@@ -1,0 +1,74 @@
+import type { Hono } from 'hono';
+import { html, raw } from 'hono/html';
+import MarkdownIt from 'markdown-it';
+import { accepted } from '../../../domain/reading';
+import { LONG_TEXT_LIMIT, readText } from '../../../domain/text';
+import { listArticles } from '../../db/lists';
+import type { Db } from '../../db/open';
+import { recordsOf, type Facts } from '../../db/records';
+import { articles, type ArticleRow } from '../../db/tables';
+import type { Editor } from '../editor';
+import { readAll, type Typed } from '../form';
+import { recordRoutes } from '../recordRoutes';
+import { alertView } from '../views/form';
+import { addButton, listRow, pagedList } from '../views/lists';
+import { consolePage, type Markup } from '../views/page';
+import { sampleBanner } from './sample';
+
+const PATH = '/admin/articles';
+
+const markdown = new MarkdownIt({ html: false });
+// The app opens only https links and paths on this server, so the preview links nothing else.
+markdown.validateLink = (link) => /^(https:\/\/|\/(?!\/))/i.test(link);
+
+const dayFormat = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium' });
+
+function previewOf({ title, body }: Typed<'title' | 'body'>): Markup {
+  const text = readText(body, { limit: LONG_TEXT_LIMIT });
+  if (text.problem !== undefined) return alertView(text.problem);
+  return html`<p class="notice">This is a preview. It is not saved yet.</p>
+    <section class="card preview" aria-label="Preview">
+      <h2>${title.trim() || 'No title yet'}</h2>
+      ${raw(markdown.render(text.value))}
+    </section>`;
+}
+
+function articleRow({ id, title, updatedAt, sample }: ArticleRow): Markup {
+  return listRow({ href: `${PATH}/${id}`, title, detail: `Updated ${dayFormat.format(new Date(updatedAt))}`, sample });
+}
+
+export function articleRoutes(db: Db): Hono {
+  const editor: Editor<Facts<ArticleRow>, 'title' | 'body'> = {
+    section: 'articles',
+    noun: 'article',
+    records: recordsOf(db, articles),
+    deletable: true,
+    fields: [
+      { name: 'title', label: 'Title' },
+      {
+        name: 'body',
+        label: 'Text',
+        kind: 'article',
+        hint: 'Markdown: ## Heading, **bold**, - list, [words](https://…)',
+      },
+    ],
+    titleOf: ({ title }) => title,
+    formOf: ({ title, body }) => ({ title, body }),
+    preview: previewOf,
+    read: ({ title, body }) =>
+      readAll<Facts<ArticleRow>>({
+        title: readText(title, { missing: 'Enter a title' }),
+        body: readText(body, { missing: 'Enter the article’s text', limit: LONG_TEXT_LIMIT }),
+        updatedAt: accepted(new Date().toISOString()),
+      }),
+  };
+
+  return recordRoutes(editor).get('/', (c) =>
+    consolePage(c, 'articles', {
+      title: 'Articles',
+      action: addButton(`${PATH}/new`, 'Add article'),
+      body: html`${sampleBanner(db)}
+      ${pagedList(c, listArticles(db), articleRow, 'No articles yet. Add the first one.')}`,
+    }),
+  );
+}

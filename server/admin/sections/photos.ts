@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import type { Hono } from 'hono';
+import { PHOTO_BOOKS } from '../../../domain/catalog/schemas';
+import { accepted, refused } from '../../../domain/reading';
+import type { Db } from '../../db/open';
+import type { Records } from '../../db/records';
+import { media } from '../../db/tables';
+import type { Editor } from '../editor';
+import { readAll } from '../form';
+import { PHOTO_LIMIT_MB, photoFiles, type PhotoFiles } from '../uploads';
+import { bookChoices, bookReadings, bookRecords, bookRoutes, type BookField, type BookItem } from './books';
+
+/** Records that take their file with them, unless another record shows the same picture. */
+function photoRecords(db: Db, files: PhotoFiles): Records<BookItem> {
+  const records = bookRecords(db, PHOTO_BOOKS);
+
+  function tidyAfter(id: string, change: () => void): void {
+    const url = records.find(id)?.url;
+    change();
+    if (url && !db.select().from(media).where(eq(media.url, url)).get()) files.discard(url);
+  }
+
+  return {
+    find: records.find,
+    put: (photo) => tidyAfter(photo.id, () => records.put(photo)),
+    remove: (id) => tidyAfter(id, () => records.remove(id)),
+  };
+}
+
+export function photoRoutes(db: Db, folder: string): Hono {
+  const files = photoFiles(folder);
+  const editor: Editor<BookItem, BookField | 'photo'> = {
+    section: 'photos',
+    noun: 'photo',
+    records: photoRecords(db, files),
+    deletable: true,
+    fields: [
+      { name: 'photo', label: 'Photo', kind: 'photo', hint: `JPEG, PNG or WebP, up to ${PHOTO_LIMIT_MB} MB` },
+      { name: 'title', label: 'Title' },
+      { name: 'book', label: 'Book', choices: bookChoices(PHOTO_BOOKS) },
+      { name: 'caption', label: 'Caption', kind: 'caption', hint: 'Optional' },
+    ],
+    titleOf: ({ title }) => title,
+    formOf: ({ url, title, book, caption }) => ({ photo: url, title, book, caption }),
+    takeUpload: files.store,
+    read(typed, stored) {
+      const known = typed.photo === stored?.url || files.has(typed.photo);
+      const { facts, problems } = readAll<BookItem>({
+        ...bookReadings(db, PHOTO_BOOKS, typed, stored),
+        url: known ? accepted(typed.photo) : refused('Choose a photo'),
+        durationSeconds: accepted(null),
+      });
+      return { facts, problems: { ...problems, photo: problems.url } };
+    },
+  };
+  return bookRoutes(db, PHOTO_BOOKS, editor);
+}

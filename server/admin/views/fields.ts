@@ -1,0 +1,50 @@
+import { html } from 'hono/html';
+import type { Markup } from './page';
+
+export type Field<Name extends string = string> = {
+  name: Name;
+  label: string;
+  kind?: 'decimal' | 'email' | 'tel' | 'url' | 'password' | 'caption' | 'article' | 'photo';
+  /** Labels by value. A field with choices is a drop-down list. */
+  choices?: Record<string, string>;
+  hint?: string;
+};
+
+type FieldState = { problem?: string; focus?: boolean };
+
+function control({ name, kind, choices }: Field, value: string, { problem, focus }: FieldState): Markup {
+  const state = html`id="${name}" aria-describedby="${name}-note" aria-invalid="${problem ? 'true' : 'false'}"
+  ${focus && 'autofocus'}`;
+
+  if (choices) {
+    const options = Object.entries(choices).map(
+      ([choice, label]) => html`<option value="${choice}" ${choice === value && 'selected'}>${label}</option>`,
+    );
+    return html`<select name="${name}" ${state}>
+      ${options}
+    </select>`;
+  }
+  switch (kind) {
+    case 'caption':
+    case 'article':
+      return html`<textarea name="${name}" rows="${kind === 'article' ? 16 : 3}" ${state}>${value}</textarea>`;
+    case 'password':
+      return html`<input type="password" name="${name}" autocomplete="current-password" ${state} />`;
+    case 'photo':
+      // A file input cannot be filled in again, so a form that comes back names the photo already received.
+      return html`${value && html`<img class="chosen" src="${value}" alt="The chosen picture" />`}
+        <input type="hidden" name="${name}" value="${value}" />
+        <input type="file" name="upload" accept="image/jpeg,image/png,image/webp" ${state} />`;
+    default:
+      // type="number" and type="email" would refuse text that our readers take, such as "$1,200".
+      return html`<input name="${name}" value="${value}" inputmode="${kind ?? 'text'}" ${state} />`;
+  }
+}
+
+export function fieldView(field: Field, value: string, state: FieldState): Markup {
+  return html`<div class="field">
+    <label for="${field.name}">${field.label}</label>
+    ${control(field, value, state)}
+    <small id="${field.name}-note" class="${state.problem && 'problem'}">${state.problem ?? field.hint}</small>
+  </div>`;
+}

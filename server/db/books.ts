@@ -1,0 +1,29 @@
+import { and, asc, desc, eq, gt, lt, max } from 'drizzle-orm';
+import type { Db } from './open';
+import { media, type MediaRow } from './tables';
+
+/** A sort value that puts an item at the end of any book. */
+export function lastPlace(db: Db): number {
+  return (
+    (db
+      .select({ sort: max(media.sort) })
+      .from(media)
+      .get()?.sort ?? 0) + 1
+  );
+}
+
+/** Swaps an item with its neighbour in the same book. At either end it stays. */
+export function moveInBook(db: Db, item: Pick<MediaRow, 'id' | 'book' | 'sort'>, way: 'up' | 'down'): void {
+  const [beyond, nearestFirst] = way === 'up' ? [lt, desc] : [gt, asc];
+  db.transaction((tx) => {
+    const neighbour = tx
+      .select()
+      .from(media)
+      .where(and(eq(media.book, item.book), beyond(media.sort, item.sort)))
+      .orderBy(nearestFirst(media.sort))
+      .get();
+    if (!neighbour) return;
+    tx.update(media).set({ sort: neighbour.sort }).where(eq(media.id, item.id)).run();
+    tx.update(media).set({ sort: item.sort }).where(eq(media.id, neighbour.id)).run();
+  });
+}
