@@ -5,7 +5,7 @@ const colors = Object.entries(palette).map(([name, value]) => `--${name}: ${valu
 export const CONSOLE_STYLES = `
 :root { ${colors.join(' ')} color-scheme: light; }
 * { box-sizing: border-box; }
-body { margin: 0; background: var(--page); color: var(--body); font: 1rem/1.45 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; background: var(--page); color: var(--body); font: 1rem/1.45 Inter, -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
 h1, h2, h3, strong { color: var(--title); }
 h1 { margin: 0; font-size: 1.5rem; font-weight: 800; letter-spacing: -0.02em; line-height: 1.2; }
 h2 { margin: 12px 0 0; font-size: 1.125rem; }
@@ -73,6 +73,7 @@ input[type='file'] { padding: 4px; font-size: 0.875rem; }
 .preview { gap: 12px; }
 .preview :is(h1, h2, h3, ul, ol) { margin: 0; }
 .preview :is(ul, ol) { padding-left: 24px; }
+.preview > h2:first-child { font-size: 1.375rem; font-weight: 800; line-height: 1.2; }
 .preview img { max-width: 100%; }
 .preview pre { white-space: pre-wrap; }
 `;

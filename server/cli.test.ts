@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import { FROM_SOURCE, REPO_ROOT, startServer } from '../e2e/support/server';
+import { version } from '../package.json';
+import { catalogOf, photoForm, PIXEL, PRODUCT, signedIn } from './fixtures/staff';
+
+function folder(t) {
+  const path = mkdtempSync(join(tmpdir(), 'overlay-cli-'));
+  t.after(() => rmSync(path, { recursive: true, force: true }));
+  return path;
+}
+async function start(t, options) {
+  const server = await startServer(options);
+  t.after(() => server.stop());
+  return server;
+}
+function run(args, env) {
+  const options = { cwd: REPO_ROOT, env: { ...process.env, ADMIN_PASSWORD: '', ...env }, encoding: 'utf8' } as const;
+  return spawnSync(FROM_SOURCE[0], [...FROM_SOURCE.slice(1), ...args], options);
+}
+const printedPassword = (output) => /Console password: (\S+)/.exec(output)?.[1];
+
+test('the command explains itself and its refusals', (t) => {
+  assert.match(run(['--help']).stdout, /reset-password[^]*DATA_DIR/);
+  assert.equal(run(['--version']).stdout.trim(), version);
+  assert.match(run([], { PORT: 'eighty' }).stderr, /PORT must be a whole number/);
+  const { status, stderr } = run(['reset-password'], { DATA_DIR: folder(t) });
+  assert.equal(status, 1);
+  assert.match(stderr, /no database/);
+});
+
+test('a made password is printed once and not stored, and a reset signs everyone out', async (t) => {
+  const dataDir = folder(t);
+  const first = await start(t, { dataDir, password: '' });
+  const password = printedPassword(first.output());
+  assert.equal(await first.stop(), 0);
+  assert.ok(!readFileSync(join(dataDir, 'catalog.db')).includes(password));
+
+  const server = await start(t, { dataDir, password: '' });
+  assert.equal(printedPassword(server.output()), undefined);
+  const staff = await signedIn({ ...server, password });
+  const next = printedPassword(run(['reset-password'], { DATA_DIR: dataDir }).stdout);
+  assert.equal((await staff.get('/products')).status, 303);
+  await assert.rejects(signedIn({ ...server, password }), /401/);
+  assert.equal((await (await signedIn({ ...server, password: next })).get('/products')).status, 200);
+});
+
+test('killed during writes, the server restarts sound, with every confirmed change', async (t) => {
+  const dataDir = folder(t);
+  const server = await start(t, { dataDir });
+  const staff = await signedIn(server);
+  const confirmed = [];
+  async function write(writer) {
+    for (let count = 0; count < 100; count += 1) {
+      const name = `Mix ${writer}-${count}`;
+      if ((await staff.post('/products/new', { ...PRODUCT, name })).status === 303) confirmed.push(name);
+      if (confirmed.length === 40) void server.stop('SIGKILL');
+    }
+  }
+  const writers = await Promise.allSettled([1, 2, 3, 4].map(write));
+  assert.ok(confirmed.length >= 40 && writers.every(({ status }) => status === 'rejected'));
+
+  const names = (await catalogOf(await start(t, { dataDir }), 'products')).map(({ name }) => name);
+  assert.deepEqual(
+    confirmed.filter((name) => !names.includes(name)),
+    [],
+  );
+  const db = new Database(join(dataDir, 'catalog.db'));
+  assert.equal(db.pragma('integrity_check', { simple: true }), 'ok');
+  db.close();
+});
+
+test('removed sample content stays gone, and a live backup starts with the staff’s own', async (t) => {
+  const server = await start(t);
+  const staff = await signedIn(server);
+  await staff.post('/products/ov-101', { ...PRODUCT, version: '1' });
+  await staff.post('/photos/new', photoForm());
+  await staff.post('/contacts/only', {
+    ...(await catalogOf(server, 'support')),
+    supportPhone: '555-0100',
+    version: '1',
+  });
+  await staff.post('/sample');
+
+  const dataDir = folder(t);
+  assert.equal(run(['backup', dataDir], { DATA_DIR: server.dataDir }).status, 0);
+  assert.match(run(['backup', dataDir], { DATA_DIR: server.dataDir }).stderr, /not empty/);
+  const copy = await start(t, { dataDir });
+  assert.deepEqual(
+    (await catalogOf(copy, 'products')).map(({ id, sample }) => [id, sample]),
+    [['ov-101', undefined]],
+  );
+  assert.deepEqual(await catalogOf(copy, 'articles'), []);
+  assert.deepEqual(await catalogOf(copy, 'support'), {
+    supplierOrderEmail: '',
+    supportEmail: '',
+    supportPhone: '555-0100',
+  });
+  const [photo, ...others] = await catalogOf(copy, 'media');
+  assert.deepEqual(others, []);
+  assert.deepEqual(Buffer.from(await (await fetch(copy.url + photo.imageUrl)).arrayBuffer()), PIXEL);
+});
+
+test('a database written by version 1.0.0 opens, with its records and its password', async (t) => {
+  const dataDir = folder(t);
+  copyFileSync(join(REPO_ROOT, 'server/fixtures/catalog-1.0.0.db'), join(dataDir, 'catalog.db'));
+  const server = await start(t, { dataDir, password: '' });
+  const staff = await signedIn({ ...server, password: 'trowel and float' });
+  const products = await catalogOf(server, 'products');
+  assert.equal(products.length, 21);
+  assert.equal(products.find(({ name }) => name === 'Pool Deck Mix').listPrice, 39.5);
+  assert.equal((await catalogOf(server, 'media')).find(({ title }) => title === 'Mixing').durationSeconds, 754);
+  assert.equal((await staff.post('/products/ov-101', { ...PRODUCT, version: '1' })).status, 303);
+});
