@@ -52,8 +52,8 @@ function itemRows(path: string, items: MediaRow[]): Markup[] {
       detail: durationSeconds === null ? '' : showDuration(durationSeconds),
       sample,
       lead: durationSeconds === null ? html`<img src="${url}" alt="" loading="lazy" />` : undefined,
-      tail: html`${rowButton(`${path}/${id}/up`, '↑', `Move ${title} up`, index === 0)}
-      ${rowButton(`${path}/${id}/down`, '↓', `Move ${title} down`, index === items.length - 1)}`,
+      tail: html`${rowButton(`${path}/${id}/up`, '▲', `Move ${title} up`, index === 0)}
+      ${rowButton(`${path}/${id}/down`, '▼', `Move ${title} down`, index === items.length - 1)}`,
     }),
   );
 }

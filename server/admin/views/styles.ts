@@ -40,7 +40,7 @@ header nav a[aria-current='page'] { background: var(--accent); color: var(--card
 .card { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; margin: 0; padding: 16px; border: 1px solid var(--rule); border-radius: 16px; background: var(--card); box-shadow: 0 1px 2px var(--rule); }
 .empty { padding-block: 32px; color: var(--muted); text-align: center; }
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--amberWash); color: var(--amber); font-size: 0.875rem; font-weight: 500; box-shadow: inset 0 0 0 1px color-mix(in srgb, currentColor 25%, transparent); }
-.notice a { color: inherit; font-weight: 700; }
+.notice a { display: inline-block; color: inherit; font-weight: 700; }
 .notice.good { background: var(--greenWash); color: var(--green); }
 .notice.bad { background: var(--redWash); color: var(--red); }
 .notice dl { margin: 0; color: var(--body); }
