@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
+import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { Article, MediaItem, Product, SupportConfig } from '../../domain/catalog/schemas';
@@ -24,6 +25,7 @@ const CALLS = {
   },
 };
 
+type NodeEnv = { Bindings: HttpBindings };
 type HeaderSet = Record<string, string>;
 type Encoded = { body: Uint8Array; headers: HeaderSet };
 type ReadyReply = { tag: string; unchanged: HeaderSet; plain: Encoded; gzip: Encoded };
@@ -51,18 +53,20 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
  * The four public calls. Each reply is built once, until `forget` is called. Hono's cors, etag and
  * compress middleware would redo that work on every request.
  */
-export function catalogApi(db: Db): { routes: Hono; forget: () => void } {
-  const routes = new Hono();
+export function catalogApi(db: Db): { routes: Hono<NodeEnv>; forget: () => void } {
+  const routes = new Hono<NodeEnv>();
   const ready = new Map<string, ReadyReply>();
 
   for (const [name, read] of Object.entries(CALLS)) {
     routes.get(`/${name}`, (c) => {
       const reply = ready.get(name) ?? readyReply(read(db));
       ready.set(name, reply);
-      if (c.req.header('if-none-match')?.includes(reply.tag)) {
+      // Node has these parsed already, whereas c.req.header would build a Headers object for each request.
+      const asked = c.env.incoming.headers;
+      if (asked['if-none-match']?.includes(reply.tag)) {
         return new Response(null, { status: 304, headers: reply.unchanged });
       }
-      const { body, headers } = ACCEPTS_GZIP.test(c.req.header('accept-encoding') ?? '') ? reply.gzip : reply.plain;
+      const { body, headers } = ACCEPTS_GZIP.test(asked['accept-encoding'] ?? '') ? reply.gzip : reply.plain;
       return new Response(body, { headers });
     });
   }
