@@ -26,3 +26,8 @@ export const palette = {
 } as const;
 
 export const COLUMN_WIDTH = 720;
+
+export const CARD_SHADOW = { boxShadow: '0 1px 4px rgba(30, 41, 59, 0.05)' } as const;
+export const RAISED_SHADOW = { boxShadow: '0 5px 10px rgba(58, 120, 181, 0.3)' } as const;
+/** Navy at 45%. */
+export const SCRIM = 'rgba(15, 23, 42, 0.45)';

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Glyph, type GlyphName } from './Glyph';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+const KINDS = {
+  primary: { fill: 'bg-accent', ink: 'card' },
+  secondary: { fill: 'bg-wash', ink: 'deep' },
+  outline: { fill: 'border border-rule bg-card', ink: 'deep' },
+  quiet: { fill: 'bg-transparent', ink: 'deep' },
+  plain: { fill: 'bg-inset', ink: 'title' },
+  destructive: { fill: 'bg-redWash', ink: 'red' },
+} as const;
+
+type Shared = { label: string; onPress: () => unknown; kind?: keyof typeof KINDS; disabled?: boolean };
+
+type Props = Shared & {
+  icon?: GlyphName;
+  iconAfter?: GlyphName;
+  /** The name for screen readers, when the label alone would not say which. It must contain the label. */
+  spoken?: string;
+  compact?: boolean;
+  className?: string;
+};
+
+export function Button(props: Props): ReactElement {
+  const { label, spoken, kind = 'primary', icon, iconAfter, compact, disabled, onPress, className = '' } = props;
+  const { fill, ink } = KINDS[kind];
+  const size = compact ? 'min-h-11 px-3' : 'min-h-12 px-4';
+  return (
+    <Tap
+      aria-label={spoken ?? label}
+      disabled={disabled}
+      onPress={onPress}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-14 py-2 ${size} ${fill} ${disabled ? 'opacity-50' : ''} ${className}`}
+    >
+      {icon && <Glyph name={icon} size={18} ink={ink} />}
+      <Txt look={compact ? 'field' : 'option'} ink={ink} className="shrink text-center">
+        {label}
+      </Txt>
+      {iconAfter && <Glyph name={iconAfter} size={18} ink={ink} />}
+    </Tap>
+  );
+}
+
+type IconProps = Shared & { icon: GlyphName; shape?: 'round' | 'square'; repeats?: boolean };
+
+export function IconButton({ label, icon, kind = 'plain', shape = 'round', ...rest }: IconProps): ReactElement {
+  const { fill, ink } = KINDS[kind];
+  const size = shape === 'round' ? 'h-11 w-11 rounded-full' : 'h-12 w-12 rounded-14';
+  return (
+    <Tap aria-label={label} className={`items-center justify-center ${size} ${fill} ${rest.disabled ? 'opacity-50' : ''}`} {...rest}>
+      <Glyph name={icon} ink={ink} />
+    </Tap>
+  );
+}

@@ -1,0 +1,118 @@
+import { createContext, use, useCallback, useId, useRef, useState } from 'react';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { palette } from '@/constants/tokens';
+import { useAttempted, useFormStop, useReadOnly } from './Form';
+import { ProblemText } from './ProblemText';
+import { Txt } from './Txt';
+
+const KEYPADS = {
+  text: { autoCapitalize: 'sentences' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  whole: { inputMode: 'numeric', selectTextOnFocus: true },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  long: { multiline: true, textAlignVertical: 'top', submitBehavior: 'newline', blurOnSubmit: false, returnKeyType: 'default', onSubmitEditing: undefined },
+} satisfies Record<string, TextInputProps>;
+
+// Text a little over its limit is kept, to be trimmed. A paste far past it would not fit in the device's storage.
+const MOST_KEPT = { oneLine: 2000, long: 50_000 };
+
+export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+
+/** A sheet needs its own input to keep clear of the keyboard. */
+export const InputContext = createContext<InputComponent>(TextInput);
+
+export type FieldProps = {
+  name: string;
+  label: string;
+  /** Only screen readers get the label, because something beside the field already shows it. */
+  unlabelled?: boolean;
+  value: string;
+  onChange: (text: string) => void;
+  problem?: string;
+  keypad?: keyof typeof KEYPADS;
+  optional?: boolean;
+  placeholder?: string;
+  prefix?: string;
+  suffix?: string;
+  hint?: string;
+  /** A control at the right of the input. */
+  beside?: ReactNode;
+  /** What the return key does in place of moving to the next field. */
+  onReturn?: () => void;
+  className?: string;
+};
+
+export function Field(props: FieldProps): ReactElement {
+  const { name, label, value, onChange, keypad = 'text', prefix, suffix, hint, onReturn, className = '' } = props;
+  const Input = use(InputContext);
+  const input = useRef<TextInput>(null);
+  const focus = useCallback(() => input.current?.focus(), []);
+  const moveOn = useFormStop(name, focus, true);
+  const isAttempted = useAttempted();
+  const isReadOnly = useReadOnly();
+  const messageId = useId();
+  const [isFocused, setFocused] = useState(false);
+  const [isEdited, setEdited] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+
+  function change(text: string): void {
+    const isKept = text.length <= MOST_KEPT[keypad === 'long' ? 'long' : 'oneLine'];
+    setRefusal(isKept ? undefined : `Too long: ${text.length.toLocaleString('en-US')} characters, so it was not entered`);
+    setEdited(true);
+    if (isKept) onChange(text);
+  }
+
+  // An address or a phone number is wrong until it is finished, so its message waits until then.
+  const isMidEntry = isFocused && (keypad === 'email' || keypad === 'phone');
+  const isReached = isAttempted || ((isEdited || value !== '') && !isMidEntry);
+  const problem = refusal ?? (isReached ? props.problem : undefined);
+  const restingBorder = isFocused ? 'border-accent bg-card' : 'border-edge bg-inset';
+  const described = { 'aria-invalid': problem !== undefined, 'aria-describedby': problem && messageId };
+
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {!props.unlabelled && <FieldLabel label={label} optional={props.optional} />}
+      <View className="flex-row flex-wrap gap-2">
+        <View className={`min-h-12 shrink grow basis-16 flex-row items-center gap-1 rounded-12 border-[1.5px] px-3 ${problem ? 'border-red bg-redWash' : restingBorder}`}>
+          {prefix && <Txt look="name" ink="slate">{prefix}</Txt>}
+          <Input
+            ref={input}
+            aria-label={label}
+            value={value}
+            onChangeText={change}
+            readOnly={isReadOnly}
+            placeholder={props.placeholder}
+            placeholderTextColor={palette.muted}
+            autoComplete="off"
+            returnKeyType="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onSubmitEditing={onReturn ?? moveOn}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            className={`min-w-0 flex-1 self-stretch py-2.5 font-medium text-[1rem] text-title ${keypad === 'long' ? 'min-h-32' : ''}`}
+            {...KEYPADS[keypad]}
+            {...described}
+          />
+          {suffix && <Txt look="note" ink="slate">{suffix}</Txt>}
+        </View>
+        {props.beside}
+      </View>
+      {problem && <ProblemText id={messageId} problem={problem} />}
+      {!problem && hint ? <Txt look="detail" ink="muted">{hint}</Txt> : null}
+    </View>
+  );
+}
+
+export function FieldLabel({ label, optional }: { label: string; optional?: boolean }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <Txt look="field" ink="body">{label}</Txt>
+      {optional && <Txt look="small" ink="muted">Optional</Txt>}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { palette } from '@/constants/tokens';
+import { TONES, type Tone } from './tones';
+
+export type GlyphName = ComponentProps<typeof Ionicons>['name'];
+
+type Props = { name: GlyphName; size?: number; ink?: keyof typeof palette };
+
+/** An icon. It is decoration: its control or its row carries the name. */
+export function Glyph({ name, size = 20, ink = 'deep' }: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={palette[ink]} aria-hidden />;
+}
+
+type SquareProps = { name: GlyphName; size?: number; tone?: Tone };
+
+export function GlyphSquare({ name, size = 44, tone = 'accent' }: SquareProps): ReactElement {
+  const { wash, ink } = TONES[tone];
+  return (
+    <View className={`items-center justify-center ${wash}`} style={{ width: size, height: size, borderRadius: size > 60 ? 28 : 12 }}>
+      <Glyph name={name} size={Math.round(size * 0.48)} ink={ink} />
+    </View>
+  );
+}

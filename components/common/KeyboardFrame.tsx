@@ -1,0 +1,43 @@
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export type KeyboardFrameProps = {
+  scrollRef: RefObject<ScrollView | null>;
+  refreshControl?: ScrollView['props']['refreshControl'];
+  footer?: ReactNode;
+  /** The footer rides on top of the keyboard, and is not covered by it. */
+  footerRises?: boolean;
+  children: ReactNode;
+};
+
+/** Room under the focused field for its message. */
+const CLEARANCE = 48;
+
+/** A scrolling page and its footer, with the focused field kept clear of both footer and keyboard. */
+export function KeyboardFrame({ scrollRef, refreshControl, footer, footerRises = false, children }: KeyboardFrameProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollRef as RefObject<KeyboardAwareScrollViewRef | null>}
+        bottomOffset={CLEARANCE + (footerRises ? footerHeight - bottom : 0)}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        refreshControl={refreshControl}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        enabled={footerRises}
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
+  );
+}

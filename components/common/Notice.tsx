@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Glyph, type GlyphName } from './Glyph';
+import { TONES, type Tone } from './tones';
+import { Txt } from './Txt';
+
+const TONE_ICONS: Record<Tone, GlyphName> = {
+  plain: 'information-circle-outline',
+  accent: 'information-circle-outline',
+  green: 'checkmark-circle',
+  amber: 'warning-outline',
+  red: 'alert-circle',
+};
+
+type Props = { tone: Tone; icon?: GlyphName; title: string; detail?: string; children?: ReactNode };
+
+/** A tinted message in the page. Its children are its buttons. */
+export function Notice({ tone, icon = TONE_ICONS[tone], title, detail, children }: Props): ReactElement {
+  const { wash, ink } = TONES[tone];
+  return (
+    <View role={tone === 'red' ? 'alert' : 'status'} className={`flex-row flex-wrap items-center justify-end gap-2 rounded-12 p-3 ${wash}`}>
+      <View className="grow basis-32 flex-row gap-2.5">
+        <Glyph name={icon} ink={ink} />
+        <View className="flex-1">
+          <Txt look="field" ink={ink}>
+            {title}
+          </Txt>
+          {detail ? (
+            <Txt look="detail" ink="slate">
+              {detail}
+            </Txt>
+          ) : null}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

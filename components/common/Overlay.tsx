@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCoveredPage } from './coveredPage';
+
+type Props = { label: string; onDismiss: () => void; children: ReactNode };
+
+/** A layer over the whole app that holds the focus. Android's Back and the Escape key dismiss it. */
+export function Overlay({ label, onDismiss, children }: Props): ReactElement {
+  useCoveredPage();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}

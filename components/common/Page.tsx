@@ -1,0 +1,52 @@
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardFrame, type KeyboardFrameProps } from './KeyboardFrame';
+import { RevealContext } from './revealContext';
+
+export const COLUMN = 'w-full max-w-column self-center';
+
+/** How far below the top of the page a revealed message stands, so that its heading shows too. */
+const HEADROOM = 96;
+
+/** A screen: its header, then whatever fills the rest. */
+export function PageFrame({ header, children }: { header: ReactNode; children?: ReactNode }): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+      {header}
+      {children}
+    </View>
+  );
+}
+
+type Props = Omit<KeyboardFrameProps, 'scrollRef'> & { header: ReactNode };
+
+/** A screen that scrolls as one column, over an optional pinned footer. */
+export function Page({ header, footer, children, ...frame }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const scroll = useRef<ScrollView>(null);
+  const column = useRef<View>(null);
+  const reveal = useCallback((view: View | null) => {
+    if (column.current) view?.measureLayout(column.current, (_, y) => scroll.current?.scrollTo({ y: y - HEADROOM }));
+  }, []);
+
+  return (
+    <PageFrame header={header}>
+      <KeyboardFrame scrollRef={scroll} footer={footer && <PageFooter>{footer}</PageFooter>} {...frame}>
+        <View ref={column} collapsable={false} className={`${COLUMN} gap-3 px-4 pt-3`} style={{ paddingBottom: footer ? 16 : bottom + 32 }}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </KeyboardFrame>
+    </PageFrame>
+  );
+}
+
+export function PageFooter({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="border-t border-rule bg-card" style={{ paddingBottom: bottom }}>
+      <View className={`${COLUMN} gap-2 px-4 py-2.5`}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN } from './Page';
+
+type Props<Item> = {
+  items: Item[];
+  draw: (item: Item) => ReactElement;
+  before?: ReactElement;
+  after?: ReactElement;
+  whenEmpty?: ReactElement;
+};
+
+/** A list of any length, of which only the rows near the screen are drawn. */
+export function PageList<Item extends { id: string }>({ items, draw, before, after, whenEmpty }: Props<Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View className="pb-3">{draw(item)}</View>}
+      ListHeaderComponent={before && <View className="gap-3 pb-3">{before}</View>}
+      ListFooterComponent={after && <View className="gap-3">{after}</View>}
+      ListEmptyComponent={whenEmpty}
+      contentContainerClassName={`${COLUMN} px-4 pt-3`}
+      contentContainerStyle={{ paddingBottom: bottom + 24 }}
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useReadOnly } from './Form';
+import { Glyph, GlyphSquare, type GlyphName } from './Glyph';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+type Props = {
+  icon: GlyphName;
+  name: string;
+  detail: string;
+  isPicked: boolean;
+  onToggle: () => void;
+  /** Shown under the row, inside its border. */
+  children?: ReactNode;
+};
+
+export function PickRow({ icon, name, detail, isPicked, onToggle, children }: Props): ReactElement {
+  const isReadOnly = useReadOnly();
+  return (
+    <View className={`overflow-hidden rounded-14 border-[1.5px] bg-card ${isPicked ? 'border-accent' : 'border-rule'}`}>
+      <Tap
+        role="checkbox"
+        aria-checked={isPicked}
+        aria-label={`${name}, ${detail}`}
+        disabled={isReadOnly}
+        onPress={onToggle}
+        className={`flex-row items-center gap-3 rounded-t-12 p-3 ${isPicked ? 'bg-tint' : 'bg-card'}`}
+      >
+        <GlyphSquare name={icon} size={40} tone={isPicked ? 'accent' : 'plain'} />
+        <View className="flex-1">
+          <Txt look="name">{name}</Txt>
+          <Txt look="detail" ink="slate">
+            {detail}
+          </Txt>
+        </View>
+        <View className={`h-8 w-8 items-center justify-center rounded-10 border-[1.5px] ${isPicked ? 'border-accent bg-accent' : 'border-edge bg-card'}`}>
+          {isPicked && <Glyph name="checkmark" ink="card" />}
+        </View>
+      </Tap>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { use, useCallback, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormStop } from './Form';
+import { Glyph } from './Glyph';
+import { RevealContext } from './revealContext';
+import { Txt } from './Txt';
+
+export function ProblemText({ id, problem }: { id?: string; problem: string }): ReactElement {
+  return (
+    <View id={id} role="alert" aria-live="polite" className="flex-row items-start gap-1">
+      <Glyph name="alert-circle" size={16} ink="red" />
+      <Txt look="tag" ink="red" className="flex-1">
+        {problem}
+      </Txt>
+    </View>
+  );
+}
+
+/** The problem of something that is not a text field. The form scrolls to it as it would focus a field. */
+export function PickerProblem({ name, problem }: { name: string; problem: string }): ReactElement {
+  const reveal = use(RevealContext);
+  const place = useRef<View>(null);
+  const goTo = useCallback(() => reveal(place.current), [reveal]);
+  useFormStop(name, goTo, false);
+  return (
+    <View ref={place} collapsable={false}>
+      <ProblemText problem={problem} />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { palette } from '@/constants/tokens';
+import { IconButton } from './Button';
+import { Glyph } from './Glyph';
+
+type Props = { label: string; placeholder?: string; value: string; onChange: (text: string) => void };
+
+export function SearchBox({ label, placeholder = label, value, onChange }: Props): ReactElement {
+  return (
+    <View className="min-h-12 flex-row items-center gap-2 rounded-12 border border-edge bg-card pl-3">
+      <Glyph name="search-outline" ink="muted" />
+      <TextInput
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={palette.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="min-w-0 flex-1 self-stretch py-2.5 font-medium text-[1rem] text-title"
+      />
+      {value !== '' && <IconButton label="Clear search" icon="close-circle" kind="quiet" onPress={() => onChange('')} />}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, SCRIM } from '@/constants/tokens';
+import { IconButton } from './Button';
+import { InputContext } from './Field';
+import { Overlay } from './Overlay';
+import { PageFooter } from './Page';
+import { SHEET_EXIT_MS, SheetInput } from './sheetPlatform';
+import { Txt } from './Txt';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Nearly the whole screen, with the title and the footer pinned. Otherwise as tall as its content. */
+  tall?: boolean;
+  /** The buttons, given the way to close the sheet. */
+  footer: (close: () => void) => ReactNode;
+  children: ReactNode;
+};
+
+const SLIDE = { duration: 180 };
+const TALL = ['94%'];
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center rounded-t-24 bg-card pb-1 pt-2.5">
+      <View className="h-1 w-9 rounded-full bg-rule" />
+    </View>
+  );
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, tall, footer, children }: Props): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  function close(): void {
+    if (SHEET_EXIT_MS === 0) return onClose();
+    sheet.current?.close();
+    setTimeout(onClose, SHEET_EXIT_MS);
+  }
+
+  const heading = (
+    <View className="flex-row items-center gap-3 bg-card px-4 pb-3">
+      <View className="flex-1">
+        <Txt look="heading" level={1}>{title}</Txt>
+        {subtitle ? <Txt look="detail" ink="muted">{subtitle}</Txt> : null}
+      </View>
+      <IconButton label="Close" icon="close" onPress={close} />
+    </View>
+  );
+  const buttons = <SheetFooter draw={footer} close={close} />;
+
+  return (
+    <Overlay label={title} onDismiss={close}>
+      <Pressable accessible={false} focusable={false} tabIndex={-1} onPress={close} className="absolute inset-0" style={{ backgroundColor: SCRIM }} />
+      <BottomSheet
+        ref={sheet}
+        snapPoints={tall ? TALL : undefined}
+        enableDynamicSizing={!tall}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        animationConfigs={SLIDE}
+        keyboardBlurBehavior="restore"
+        topInset={top}
+        onClose={onClose}
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+      >
+        <InputContext value={SheetInput}>
+          <View className="flex-1 bg-card">
+            {tall && heading}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {!tall && heading}
+              <View className="gap-3 px-4 pb-4">{children}</View>
+              {!tall && buttons}
+            </BottomSheetScrollView>
+            {tall && buttons}
+          </View>
+        </InputContext>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+function SheetFooter({ draw, close }: { draw: Props['footer']; close: () => void }): ReactElement {
+  return <PageFooter>{draw(close)}</PageFooter>;
+}

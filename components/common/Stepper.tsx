@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './Button';
+import { Field } from './Field';
+
+type Props = {
+  name: string;
+  /** What is being counted, for the controls' names. */
+  of: string;
+  text: string;
+  /** The text as a number, when it can be read. */
+  count?: number;
+  onChange: (text: string) => void;
+};
+
+export function Stepper({ name, of, text, count = 0, onChange }: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1">
+      <IconButton label={`Fewer ${of}`} icon="remove" kind="secondary" repeats disabled={count === 0} onPress={() => onChange(String(count - 1))} />
+      <Field name={name} label={`Quantity of ${of}`} unlabelled keypad="whole" value={text} onChange={onChange} className="w-[4.5rem]" />
+      <IconButton label={`More ${of}`} icon="add" kind="secondary" repeats onPress={() => onChange(String(count + 1))} />
+    </View>
+  );
+}

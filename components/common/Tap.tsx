@@ -1,0 +1,30 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { isRepeatTap, spaceBarProps, tick } from './tapPlatform';
+
+type Props = Omit<PressableProps, 'onPress' | 'children'> & {
+  onPress: () => unknown;
+  /** Quick taps in a row are meant, as on a stepper. */
+  repeats?: boolean;
+  /** A double tap counts as one. Buttons are so unless they repeat. */
+  once?: boolean;
+  children?: ReactNode;
+};
+
+/** Everything that can be tapped. A button acts once for a double tap, and not again while its action is running. */
+export function Tap({ onPress, role = 'button', repeats, once = role === 'button' && !repeats, className = '', ...rest }: Props): ReactElement {
+  const isBusy = useRef(false);
+
+  function press(event: GestureResponderEvent): void {
+    if (!once) tick();
+    else if (isRepeatTap(event) || isBusy.current) return;
+    const action = onPress();
+    if (action instanceof Promise) {
+      isBusy.current = true;
+      void action.finally(() => (isBusy.current = false));
+    }
+  }
+
+  const keys = role !== 'button' && !rest.disabled ? spaceBarProps(onPress) : undefined;
+  return <Pressable role={role} onPress={press} className={`active:opacity-70 ${className}`} {...keys} {...rest} />;
+}

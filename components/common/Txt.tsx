@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+const LOOKS = {
+  hero: 'font-heavy text-30',
+  banner: 'font-heavy text-28',
+  figure: 'font-heavy text-22',
+  heading: 'font-heavy text-18',
+  title: 'font-strong text-18',
+  amount: 'font-strong text-17',
+  label: 'font-strong text-16',
+  option: 'font-strong text-15',
+  name: 'font-semi text-15',
+  body: 'font-regular text-15',
+  field: 'font-semi text-14',
+  note: 'font-regular text-14',
+  detail: 'font-regular text-13',
+  tag: 'font-semi text-13',
+  small: 'font-medium text-12',
+  tab: 'font-medium text-[12px]',
+  caps: 'font-semi text-12 uppercase',
+  wideCaps: 'font-semi text-13 uppercase',
+};
+
+const INKS = {
+  title: 'text-title',
+  body: 'text-body',
+  muted: 'text-muted',
+  slate: 'text-slate',
+  deep: 'text-deep',
+  green: 'text-green',
+  amber: 'text-amber',
+  red: 'text-red',
+  card: 'text-card',
+  tint: 'text-tint',
+  navy: 'text-navy',
+};
+
+export type Look = keyof typeof LOOKS;
+export type Ink = keyof typeof INKS;
+
+// Figures keep their width as they change. Inter's tabular set widens hyphens too, so words go without.
+const FIGURE: TextStyle = { fontVariant: ['tabular-nums'] };
+const STYLES: Partial<Record<Look, TextStyle>> = {
+  hero: { ...FIGURE, letterSpacing: -0.8 },
+  banner: { letterSpacing: -0.5 },
+  figure: { ...FIGURE, letterSpacing: -0.5 },
+  heading: { letterSpacing: -0.3 },
+  title: { letterSpacing: -0.2 },
+  amount: { ...FIGURE, letterSpacing: -0.3 },
+  caps: { letterSpacing: 0.5 },
+  wideCaps: { letterSpacing: 0.6 },
+};
+
+type Props = TextProps & { look?: Look; ink?: Ink; level?: 1 | 2 | 3 };
+
+/** All text. `level` makes it a heading. */
+export function Txt({ look = 'body', ink = 'title', level, className = '', ...rest }: Props): ReactElement {
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  return <Text className={`${LOOKS[look]} ${INKS[ink]} ${className}`} style={STYLES[look]} {...heading} {...rest} />;
+}

@@ -1,0 +1,64 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLaunch } from '@/hooks/useLaunch';
+import { loadGroup, onShow, useLoadState } from '@/stores/records';
+import { later, loadOtherScreens, useOtherScreens } from './later';
+import { Providers } from './Providers';
+import { Setback } from './Setback';
+import { UnsavedBanner } from './UnsavedBanner';
+
+const FONT_FILES = {
+  ...Ionicons.font,
+  'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),
+  'Inter-Medium': require('@/assets/fonts/Inter-Medium.ttf'),
+  'Inter-SemiBold': require('@/assets/fonts/Inter-SemiBold.ttf'),
+  'Inter-Bold': require('@/assets/fonts/Inter-Bold.ttf'),
+  'Inter-ExtraBold': require('@/assets/fonts/Inter-ExtraBold.ttf'),
+};
+
+const CustomerView = later('CustomerView');
+
+void SplashScreen.preventAutoHideAsync();
+
+function LoadedApp(): ReactElement {
+  useLaunch(loadOtherScreens);
+  const screens = useOtherScreens((state) => state.screens);
+  // The customer's view replaces the navigator, so no swipe, Back or reload can lead out of it.
+  const isCustomerLooking = onShow.useStore(({ value }) => value !== undefined);
+  return (
+    <>
+      <View className={isCustomerLooking ? 'hidden' : 'flex-1'}>
+        <UnsavedBanner />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="estimate/[id]/[step]" options={{ animation: 'fade', animationDuration: 120 }} />
+        </Stack>
+      </View>
+      {isCustomerLooking && <CustomerView />}
+      {screens && <screens.Messages />}
+    </>
+  );
+}
+
+export function AppFrame(): ReactElement | null {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const essentials = useLoadState((state) => state.essentials);
+  const isSettled = (hasFonts || fontError !== null) && (essentials === 'ready' || essentials === 'failed');
+
+  useEffect(() => void loadGroup('essentials'), []);
+  useEffect(() => {
+    if (isSettled) void SplashScreen.hideAsync();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+  return (
+    <Providers>
+      <StatusBar style="dark" />
+      {essentials === 'ready' ? <LoadedApp /> : <Setback cause="storage" onRetry={() => loadGroup('essentials')} />}
+    </Providers>
+  );
+}

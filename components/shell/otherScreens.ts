@@ -1,0 +1,16 @@
+// Everything that Home does not need. A browser gets it as one second file, fetched as soon as Home is
+// drawn. Split any finer, Metro would move what the parts share back into the first file.
+export { ArchiveScreen } from '../archive/ArchiveScreen';
+export { CustomProductsScreen } from '../estimate/CustomProductsScreen';
+export { EstimateScreen } from '../estimate/EstimateScreen';
+export { TechHelpScreen } from '../help/TechHelpScreen';
+export { ArticleScreen } from '../library/ArticleScreen';
+export { ArticlesScreen } from '../library/ArticlesScreen';
+export { PhotoBooksScreen } from '../library/PhotoBooksScreen';
+export { VideosScreen } from '../library/VideosScreen';
+export { CustomerView } from '../mail/CustomerView';
+export { PreviewScreen } from '../mail/PreviewScreen';
+export { JobOrderScreen } from '../orders/JobOrderScreen';
+export { StockingScreen } from '../orders/StockingScreen';
+export { SettingsScreen } from '../profile/SettingsScreen';
+export { Messages } from './Messages';

@@ -1,0 +1,68 @@
+import * as z from 'zod/mini';
+import { NUMBER_RULES, showMoney } from '../numbers';
+import type { Problems } from '../reading';
+import { recordFields } from '../stamp';
+import { foldForSearch, matcherFor } from '../text';
+import { showArea } from '../units';
+import { productFormOf, readProductForm, type ProductForm } from './productForm';
+import { PRODUCT_CATEGORIES, type Product, type ProductCategory } from './schemas';
+
+const productFields = {
+  name: z.string(),
+  category: z.enum(PRODUCT_CATEGORIES),
+  unit: z.string(),
+  /** Null for what is only ever counted, such as a rental. */
+  coverageSqFtPerUnit: z.nullable(z.number().check(z.positive())),
+  listPrice: z.number().check(z.nonnegative()),
+};
+
+/** A product as the pickers offer it and as a line keeps it: from the catalog, or the contractor's own. */
+export const offeredSchema = z.object({ id: z.string(), ...productFields, custom: z.boolean() });
+export const customProductSchema = z.object({ ...recordFields, ...productFields });
+
+export type Offered = z.infer<typeof offeredSchema>;
+export type CustomProduct = z.infer<typeof customProductSchema>;
+export type CustomFacts = Omit<Offered, 'id' | 'custom'>;
+
+export function offeredOf(product: Product | CustomProduct): Offered {
+  const { id, name, category, unit, coverageSqFtPerUnit, listPrice } = product;
+  return { id, name, category, unit, coverageSqFtPerUnit, listPrice, custom: !('active' in product) };
+}
+
+export function offeredProducts(catalog: Product[], custom: CustomProduct[]): Offered[] {
+  return [...catalog.filter((product) => product.active), ...custom].map(offeredOf);
+}
+
+export function isMix(category: ProductCategory): boolean {
+  return category === 'scratch' || category === 'overlay';
+}
+
+export function productsMatching(products: Offered[], query: string): Offered[] {
+  if (query.trim() === '') return products;
+  const matches = matcherFor(query);
+  return products.filter((product) => matches(foldForSearch(`${product.name} ${product.custom ? '' : product.id}`)));
+}
+
+/** "$40.00 per bag · covers 50 sq ft" */
+export function describeProduct({ listPrice, unit, coverageSqFtPerUnit }: CustomFacts): string {
+  const price = `${showMoney(listPrice)} per ${unit}`;
+  return coverageSqFtPerUnit === null ? price : `${price} · covers ${showArea(coverageSqFtPerUnit)}`;
+}
+
+export function customFormOf(product: CustomFacts): ProductForm {
+  const form = productFormOf({ ...product, coverageSqFtPerUnit: product.coverageSqFtPerUnit ?? 0 });
+  return product.coverageSqFtPerUnit === null ? { ...form, coverage: '' } : form;
+}
+
+/** Like a catalog product, except that only mixes must have a coverage. */
+export function readCustomProduct(
+  form: ProductForm,
+  category: ProductCategory,
+): { facts?: CustomFacts; problems: Problems<keyof ProductForm> } {
+  const counted = !isMix(category) && form.coverage.trim() === '';
+  const { facts, problems } = readProductForm(counted ? { ...form, coverage: NUMBER_RULES.coverage.min } : form);
+  return {
+    problems,
+    facts: facts && { ...facts, category, coverageSqFtPerUnit: counted ? null : facts.coverageSqFtPerUnit },
+  };
+}

@@ -1,0 +1,67 @@
+import { CATEGORY_LABELS } from '../catalog/schemas';
+import { dayAfter, localDay } from '../dates';
+import { readDeposit } from '../estimate/deposit';
+import { bidOf, readBidAmount } from '../estimate/figures';
+import { JOB_TYPE_LABELS, type Estimate } from '../estimate/schema';
+import { NUMBER_RULES, readNumber, showMoney, showNumber } from '../numbers';
+import { readEmail } from '../text';
+import { showArea, showCount } from '../units';
+
+/**
+ * All that a customer may see of an estimate. The customer's document is built from this alone, so
+ * it has no way to show cost, unit prices, quantities, labor, profit, margin or private notes.
+ */
+export type CustomerOffer = {
+  jobNumber: string;
+  day: string;
+  validUntil: string;
+  customer: { name: string; address: string; phone: string; email: string };
+  work: string;
+  area: string;
+  finishes: { name: string; kind: string; coats?: string }[];
+  scopeNotes: string;
+  rate?: string;
+  price: string;
+  deposit?: { percent?: string; amount: string; balance: string };
+};
+
+/** Undefined while anything that the customer would see is unreadable. */
+export function customerOfferOf(estimate: Estimate, now: Date): CustomerOffer | undefined {
+  const area = readNumber(estimate.area, NUMBER_RULES.area).value;
+  const validDays = readNumber(estimate.validDays, NUMBER_RULES.validDays).value;
+  const amount = readBidAmount(estimate).value;
+  const bid = bidOf(estimate);
+  const deposit = readDeposit(estimate).value;
+  if (!area || !validDays || !amount || !bid || deposit === undefined) return undefined;
+
+  // "Other" is primer, lath and rentals: the means of the job, and no part of its finish.
+  const finishes = estimate.lines.filter((line) => line.product.category !== 'other');
+  return {
+    jobNumber: estimate.jobNumber,
+    day: estimate.day,
+    validUntil: dayAfter(estimate.issuedOn ?? localDay(now), validDays.toNumber()),
+    customer: {
+      name: estimate.customerName.trim(),
+      address: estimate.customerAddress.trim(),
+      phone: estimate.customerPhone.trim(),
+      email: readEmail(estimate.customerEmail).value ?? '',
+    },
+    work: JOB_TYPE_LABELS[estimate.jobType],
+    area: showArea(area),
+    finishes: finishes.map(({ product, basis, coats }) => ({
+      name: product.name,
+      kind: CATEGORY_LABELS[product.category],
+      coats: basis === 'area' ? showCount(coats, 'coat') : undefined,
+    })),
+    scopeNotes: estimate.scopeNotes,
+    rate: estimate.bidMode === 'perSqFt' ? showMoney(amount) : undefined,
+    price: showMoney(bid),
+    deposit: deposit
+      ? {
+          percent: deposit.percent && `${showNumber(deposit.percent)}%`,
+          amount: showMoney(deposit.amount),
+          balance: showMoney(deposit.balance),
+        }
+      : undefined,
+  };
+}

@@ -1,0 +1,19 @@
+import Big from 'big.js';
+import { NUMBER_RULES, readNumber, showMoney } from '../numbers';
+import { accepted, refused, type Reading } from '../reading';
+import { bidOf } from './figures';
+import type { Estimate } from './schema';
+
+export type Deposit = { amount: Big; balance: Big; percent?: Big };
+
+/** The deposit and the balance, which add up to the bid. Null when none is asked or there is no bid yet. */
+export function readDeposit(estimate: Estimate): Reading<Deposit | null> {
+  const inPercent = estimate.depositMode === 'percent';
+  const typed = readNumber(estimate.deposit, inPercent ? NUMBER_RULES.optionalPercent : NUMBER_RULES.optionalFee);
+  if (!typed.value) return typed;
+  const bid = typed.value.gt(0) && bidOf(estimate);
+  if (!bid) return accepted(null);
+  const amount = inPercent ? bid.times(typed.value).div(100).round(2, Big.roundHalfUp) : typed.value;
+  if (amount.gt(bid)) return refused(`The deposit can’t be more than the bid of ${showMoney(bid)}`);
+  return accepted({ amount, balance: bid.minus(amount), percent: inPercent ? typed.value : undefined });
+}

@@ -1,0 +1,80 @@
+import { isMix, type Offered } from '../catalog/offered';
+import { PRODUCT_CATEGORIES } from '../catalog/schemas';
+import type { Estimate, JobType, Line } from './schema';
+import { coverageOf, priceOf } from './takeoff';
+
+function usualBasis({ category, unit, coverageSqFtPerUnit }: Offered): Line['basis'] {
+  if (isMix(category)) return 'area';
+  if (category === 'color' && /pack/i.test(unit)) return 'bags';
+  return coverageSqFtPerUnit === null ? 'typed' : 'area';
+}
+
+/** Adds the product's line, in the order that the work is laid. A job has one scratch coat at most. */
+export function linesWith(lines: Line[], product: Offered): Line[] {
+  const kept = lines.filter(
+    (line) => line.product.id !== product.id && !(product.category === 'scratch' && line.product.category === 'scratch'),
+  );
+  const added: Line = { product, basis: usualBasis(product), coats: 1, quantity: '1', unitPrice: null, coverage: null };
+  return PRODUCT_CATEGORIES.flatMap((category) => [...kept, added].filter((line) => line.product.category === category));
+}
+
+export function linesWithout(lines: Line[], productId: string): Line[] {
+  return lines.filter((line) => line.product.id !== productId);
+}
+
+export function linesChanged(lines: Line[], productId: string, change: Partial<Line>): Line[] {
+  return lines.map((line) => (line.product.id === productId ? { ...line, ...change } : line));
+}
+
+/** The change of job type, which takes the scratch coat with it when the job is no longer vertical. */
+export function withJobType({ lines }: Estimate, jobType: JobType): Partial<Estimate> {
+  return { jobType, lines: lines.filter((line) => jobType === 'vertical' || line.product.category !== 'scratch') };
+}
+
+export function hasOwnPrice(line: Line): boolean {
+  return line.unitPrice !== null && !priceOf(line).value?.eq(line.product.listPrice);
+}
+
+export function hasOwnCoverage(line: Line): boolean {
+  return line.coverage !== null && !coverageOf(line).value?.eq(line.product.coverageSqFtPerUnit ?? 0);
+}
+
+/** The line on today's copy of its product, keeping only figures that the contractor really changed. */
+function onProduct(line: Line, product: Offered): Line {
+  return {
+    ...line,
+    product,
+    unitPrice: hasOwnPrice(line) ? line.unitPrice : null,
+    coverage: hasOwnCoverage(line) ? line.coverage : null,
+  };
+}
+
+function todaysCopy(line: Line, offered: Offered[]): Offered | undefined {
+  return offered.find(({ id, category }) => id === line.product.id && category === line.product.category);
+}
+
+export type PriceMove = { line: Line; today: Offered };
+
+export function priceMoves(lines: Line[], offered: Offered[]): PriceMove[] {
+  return lines.flatMap((line) => {
+    const today = todaysCopy(line, offered);
+    return today && today.listPrice !== line.product.listPrice ? [{ line, today }] : [];
+  });
+}
+
+/** The whole product is taken, since a new price may belong to a new unit or coverage. */
+export function linesAtTodaysPrices(lines: Line[], moves: PriceMove[]): Line[] {
+  return lines.map((line) => {
+    const move = moves.find((candidate) => candidate.line === line);
+    return move ? onProduct(line, move.today) : line;
+  });
+}
+
+/** An earlier job's materials at today's list prices, and the names of those that are no longer offered. */
+export function reuseLines(earlier: Line[], offered: Offered[]): { lines: Line[]; gone: string[] } {
+  const pairs = earlier.map((line) => ({ line, today: todaysCopy(line, offered) }));
+  return {
+    lines: pairs.flatMap(({ line, today }) => (today ? [onProduct(line, today)] : [])),
+    gone: pairs.flatMap(({ line, today }) => (today ? [] : [line.product.name])),
+  };
+}

@@ -1,0 +1,83 @@
+import Big from 'big.js';
+import { divider, NUMBER_RULES, readNumber, sumOf } from '../numbers';
+import { accepted, firstProblem, refused, type Problems, type Reading } from '../reading';
+import { readText } from '../text';
+import { showArea } from '../units';
+import type { MeasuredSection, Shape } from './schema';
+
+/** One measurement of a shape, typed in one field or in two: `lengthFeet` and `lengthInches`. */
+export type Dimension = { name: string; label: string; parts: ('Feet' | 'Inches' | 'Count')[] };
+
+const inFeet = (name: string, label: string): Dimension => ({ name, label, parts: ['Feet', 'Inches'] });
+
+const PART_RULES = { Feet: NUMBER_RULES.feet, Inches: NUMBER_RULES.inches, Count: NUMBER_RULES.quantity };
+const QUARTER_PI = '0.78539816339744830962';
+const SQUARE_INCHES_IN_A_SQUARE_FOOT = 144;
+const toHundredth = divider(2, Big.roundHalfUp);
+
+type ShapeRule = { label: string; dimensions: Dimension[]; squareInches: (size: (name: string) => Big) => Big };
+
+export const SHAPE_RULES: Record<Shape, ShapeRule> = {
+  rectangle: {
+    label: 'Rectangle',
+    dimensions: [inFeet('length', 'Length'), inFeet('width', 'Width')],
+    squareInches: (size) => size('length').times(size('width')),
+  },
+  circle: {
+    label: 'Circle',
+    dimensions: [inFeet('diameter', 'Diameter')],
+    squareInches: (size) => size('diameter').pow(2).times(QUARTER_PI),
+  },
+  triangle: {
+    label: 'Triangle',
+    dimensions: [inFeet('base', 'Base'), inFeet('height', 'Height')],
+    squareInches: (size) => size('base').times(size('height')).div(2),
+  },
+  steps: {
+    label: 'Steps',
+    dimensions: [
+      { name: 'step', label: 'Number of steps', parts: ['Count'] },
+      inFeet('width', 'Width'),
+      { name: 'tread', label: 'Tread', parts: ['Inches'] },
+      { name: 'riser', label: 'Riser', parts: ['Inches'] },
+    ],
+    squareInches: (size) => size('step').times(size('width')).times(size('tread').plus(size('riser'))),
+  },
+};
+
+/** The section's area, to the hundredth of a square foot, or the problems of its fields. */
+export function measureSection(section: MeasuredSection): { area?: Big; problems: Problems } {
+  const { dimensions, squareInches } = SHAPE_RULES[section.shape];
+  const problems: Problems = { name: readText(section.name).problem };
+  const sizes = new Map<string, Big>();
+  for (const { name, label, parts } of dimensions) {
+    const values = parts.map((part) => {
+      const { value, problem } = readNumber(section.sizes[name + part] ?? '', PART_RULES[part]);
+      problems[name + part] = problem;
+      return value?.times(part === 'Feet' ? 12 : 1);
+    });
+    if (!values.every((value) => value !== undefined)) continue;
+    sizes.set(name, sumOf(values));
+    if (sumOf(values).eq(0)) problems[name + parts[0]] = `Enter the ${label.toLowerCase()}`;
+  }
+  if (firstProblem(problems)) return { problems };
+  return { problems, area: toHundredth(squareInches((name) => sizes.get(name)!), SQUARE_INCHES_IN_A_SQUARE_FOOT) };
+}
+
+/** The area that the sections leave. Null while one of them is unfinished. */
+export function measuredTotal(sections: MeasuredSection[]): Reading<Big | null> {
+  const added: Big[] = [];
+  const cut: Big[] = [];
+  for (const section of sections) {
+    const { area } = measureSection(section);
+    if (!area) return accepted(null);
+    (section.cutOut ? cut : added).push(area);
+  }
+  if (sections.length === 0) return accepted(null);
+  const total = sumOf(added).minus(sumOf(cut));
+  if (total.lt(0)) {
+    return refused(`The cut-outs (${showArea(sumOf(cut))}) are larger than the rest (${showArea(sumOf(added))})`);
+  }
+  const { problem } = readNumber(total.toFixed(), NUMBER_RULES.area);
+  return problem ? refused(`The total is ${showArea(total)}. ${problem}`) : accepted(total);
+}

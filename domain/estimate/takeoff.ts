@@ -1,0 +1,85 @@
+import Big from 'big.js';
+import { divider, NUMBER_RULES, readNumber, showNumber, sumOf } from '../numbers';
+import { accepted, type Problems, type Reading } from '../reading';
+import { showArea, showCount } from '../units';
+import type { Estimate, Line } from './schema';
+
+const WITH_WASTE = '1.10';
+const divideUp = divider(0, Big.roundUp);
+
+/** One line worked out. A figure is absent when something that it depends on cannot be read. */
+export type TakeoffLine = {
+  line: Line;
+  unitPrice?: Big;
+  coverage?: Big;
+  units?: Big;
+  cost?: Big;
+  problems: Problems<'unitPrice' | 'coverage' | 'quantity'>;
+};
+
+export type Takeoff = { area?: Big; lines: TakeoffLine[]; cost?: Big };
+
+export function priceOf({ unitPrice, product }: Line): Reading<Big> {
+  return unitPrice === null ? accepted(Big(product.listPrice)) : readNumber(unitPrice, NUMBER_RULES.rate);
+}
+
+export function coverageOf({ coverage, product }: Line): Reading<Big> {
+  return readNumber(coverage ?? String(product.coverageSqFtPerUnit ?? ''), NUMBER_RULES.coverage);
+}
+
+/** The sum, if there is anything to add and all of it is known. */
+function totalOf(values: (Big | undefined)[]): Big | undefined {
+  return values.length > 0 && values.every((value) => value !== undefined) ? sumOf(values) : undefined;
+}
+
+function takeOffLine(line: Line, area?: Big, overlayUnits?: Big): TakeoffLine {
+  const price = priceOf(line);
+  const coverage = line.basis === 'area' ? coverageOf(line) : undefined;
+  const quantity = line.basis === 'typed' ? readNumber(line.quantity, NUMBER_RULES.quantity) : undefined;
+  const units = {
+    area: area && coverage?.value && divideUp(area.times(line.coats).times(WITH_WASTE), coverage.value),
+    bags: overlayUnits,
+    typed: quantity?.value,
+  }[line.basis];
+  return {
+    line,
+    unitPrice: price.value,
+    coverage: coverage?.value,
+    units,
+    cost: price.value && units?.times(price.value),
+    problems: { unitPrice: price.problem, coverage: coverage?.problem, quantity: quantity?.problem },
+  };
+}
+
+function workOut(lines: Line[], areaText: string): Takeoff {
+  const area = readNumber(areaText, NUMBER_RULES.area).value;
+  const overlays = lines.filter((line) => line.product.category === 'overlay');
+  const overlayUnits = totalOf(overlays.map((line) => takeOffLine(line, area).units));
+  const worked = lines.map((line) => takeOffLine(line, area, overlayUnits));
+  return { area, lines: worked, cost: totalOf(worked.map((line) => line.cost)) };
+}
+
+// Kept for each list of lines, so that typing a price costs the same with 50 lines as with one.
+const known = new WeakMap<Line[], { area: string; takeoff: Takeoff }>();
+
+export function takeoffOf({ lines, area }: Pick<Estimate, 'lines' | 'area'>): Takeoff {
+  const earlier = known.get(lines);
+  if (earlier?.area === area) return earlier.takeoff;
+  const takeoff = workOut(lines, area);
+  known.set(lines, { area, takeoff });
+  return takeoff;
+}
+
+export function showQuantity({ units, line }: TakeoffLine): string {
+  return units ? showCount(units, line.product.unit) : '—';
+}
+
+/** "500 sq ft × 2 coats ÷ 50 + 10% = 22 bags" */
+export function showWorking(worked: TakeoffLine, area?: Big): string {
+  const { line, coverage } = worked;
+  const result = showQuantity(worked);
+  if (line.basis === 'typed') return `Typed quantity: ${result}`;
+  if (line.basis === 'bags') return `One for each bag of overlay = ${result}`;
+  if (!area) return 'Needs the square footage, on the Job step';
+  return `${showArea(area)} × ${showCount(line.coats, 'coat')} ÷ ${coverage ? showNumber(coverage) : '—'} + 10% = ${result}`;
+}

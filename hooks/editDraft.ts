@@ -1,0 +1,27 @@
+import type { Estimate } from '@/domain/estimate/schema';
+import { isReadOnly } from '@/domain/estimate/status';
+import { changeDraft } from '@/stores/draft';
+import { confirm } from './confirm';
+import { openDraft } from './useDraft';
+
+let warning: Promise<boolean> | undefined;
+
+function warnOnce(): Promise<boolean> {
+  warning ??= confirm({
+    title: 'Edit a sent estimate?',
+    message: 'The customer has the version that you sent. Editing returns this estimate to draft, to be sent again.',
+    yes: 'Edit as draft',
+  }).finally(() => (warning = undefined));
+  return warning;
+}
+
+/** The one way that a person's edit reaches the open estimate. A draft takes it at once; a sent one asks first. */
+export function editDraft(change: Partial<Estimate>): void {
+  const estimate = openDraft();
+  const isReal = Object.entries(change).some(([field, value]) => estimate[field as keyof Estimate] !== value);
+  if (!isReal || isReadOnly(estimate)) return;
+  if (estimate.status === 'draft') return changeDraft(change);
+  void warnOnce().then((agreed) => {
+    if (agreed && openDraft().id === estimate.id) changeDraft({ ...change, status: 'draft', issuedOn: null });
+  });
+}

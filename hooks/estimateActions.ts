@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { customerLabel } from '@/domain/estimate/archive';
+import { bidWarning, figuresOf } from '@/domain/estimate/figures';
+import type { Estimate, EstimateStatus } from '@/domain/estimate/schema';
+import { withStatus } from '@/domain/estimate/status';
+import { tellDone, tellFailed } from '@/services/device/toast';
+import { deleteEstimate, duplicateEstimate, flushDraft, reviseEstimate, saveDraft } from '@/stores/draft';
+import { startJobOrder } from '@/stores/orderBook';
+import { onShow } from '@/stores/records';
+import { confirm } from './confirm';
+import { pushStep } from './estimateRoutes';
+import { openPreview } from './mailRoutes';
+
+export async function saveEstimate({ jobNumber }: Estimate): Promise<void> {
+  if (await saveDraft()) tellDone(`Estimate ${jobNumber} saved`);
+}
+
+export async function emailEstimate(estimate: Estimate): Promise<void> {
+  flushDraft();
+  const warning = bidWarning(figuresOf(estimate));
+  if (!warning || (await confirm({ ...warning, yes: 'Email anyway' }))) openPreview('estimate', estimate.id);
+}
+
+export function emailMaterialList({ id }: Estimate): void {
+  flushDraft();
+  openPreview('materialList', id);
+}
+
+export function createProductOrder(estimate: Estimate): void {
+  router.push({ pathname: '/order/[id]', params: { id: startJobOrder(estimate).id } });
+}
+
+export function showCustomer({ id }: Estimate): void {
+  flushDraft();
+  void onShow.put(id);
+}
+
+export async function setStatus({ id }: Estimate, status: EstimateStatus): Promise<void> {
+  await reviseEstimate(id, (estimate) => withStatus(estimate, status, new Date()));
+}
+
+export function duplicate(estimate: Estimate): void {
+  const copy = duplicateEstimate(estimate);
+  pushStep({ id: copy.id, step: 'job' });
+  tellDone(`Copied to new draft ${copy.jobNumber}`);
+}
+
+/** Answers whether the estimate is gone. */
+export async function confirmAndDelete(estimate: Estimate): Promise<boolean> {
+  const agreed = await confirm({
+    title: `Delete estimate ${estimate.jobNumber}?`,
+    message: `${customerLabel(estimate)}. Its materials and email history go with it, and its orders stay. This can’t be undone.`,
+    yes: 'Delete',
+    destructive: true,
+  });
+  if (!agreed) return false;
+  const deleted = await deleteEstimate(estimate.id);
+  if (deleted) tellDone('Estimate deleted');
+  else tellFailed('Couldn’t delete the estimate. It is unchanged; try again.');
+  return deleted;
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { EstimateStep } from '@/domain/estimate/steps';
+import { newId } from '@/services/device/stamp';
+import { refreshCatalog } from '@/stores/catalog';
+
+export type StepParams = {
+  id: string;
+  step: EstimateStep;
+  /** Start a blank estimate under this id if there is none. */
+  start?: 'blank';
+  /** The step was opened from Pricing: by its card, or to `fix` what it lacks. */
+  detour?: 'edit' | 'fix';
+};
+
+export function pushStep(params: StepParams): void {
+  router.push({ pathname: '/estimate/[id]/[step]', params });
+}
+
+export function startEstimate(): void {
+  pushStep({ id: newId(), step: 'job', start: 'blank' });
+  void refreshCatalog();
+}
+
+/** Back to the tab that the estimate was opened from. */
+export function leaveEstimate(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace('/');
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { offeredProducts, type Offered } from '@/domain/catalog/offered';
+import { showInstant } from '@/domain/dates';
+import { useCatalog } from '@/stores/catalog';
+import { customProducts } from '@/stores/records';
+
+/** What the pickers offer: the catalog's active products, then the contractor's own. */
+export function useOffered(): Offered[] {
+  const catalog = useCatalog((feeds) => feeds.products.data);
+  const custom = customProducts.useStore(({ items }) => items);
+  return useMemo(() => offeredProducts(catalog ?? [], custom), [catalog, custom]);
+}
+
+export type CatalogNote = { title: string; detail?: string; isWarning: boolean };
+
+/** Where the products on offer came from, and when. Undefined while the very first call is under way. */
+export function useCatalogNote(): CatalogNote | undefined {
+  const { data, fetchedAt, reach } = useCatalog((feeds) => feeds.products);
+  if (!data || !fetchedAt) {
+    if (reach === 'unknown') return undefined;
+    return { title: 'Connect once to load products', detail: 'Custom products work with no signal.', isWarning: true };
+  }
+  const updated = `Updated ${showInstant(fetchedAt)}`;
+  if (reach === 'offline') return { title: 'Saved catalog', detail: updated, isWarning: true };
+  const isSample = data.some((product) => product.sample);
+  return { title: isSample ? 'Sample catalog: prices are made up' : 'Supplier’s catalog', detail: updated, isWarning: false };
+}

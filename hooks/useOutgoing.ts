@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import type { SupportConfig } from '@/domain/catalog/schemas';
+import { customerEstimateDocument } from '@/domain/documents/customerEstimate';
+import { customerOfferOf } from '@/domain/documents/customerOffer';
+import { materialListDocument } from '@/domain/documents/materialList';
+import type { MailDocument } from '@/domain/documents/model';
+import { productOrderDocument } from '@/domain/documents/productOrder';
+import { techHelpDocument } from '@/domain/documents/techHelp';
+import { bidOf } from '@/domain/estimate/figures';
+import type { EmailEntry, Estimate } from '@/domain/estimate/schema';
+import { withEmail, withoutEmail } from '@/domain/estimate/status';
+import { firstUnfinishedStep } from '@/domain/estimate/steps';
+import { orderProblems, type Order } from '@/domain/order';
+import type { Profile } from '@/domain/profile';
+import { firstProblem } from '@/domain/reading';
+import { newRecord } from '@/domain/stamp';
+import { newId, newStamp } from '@/services/device/stamp';
+import { useCatalog } from '@/stores/catalog';
+import { reviseEstimate } from '@/stores/draft';
+import { changeOrder } from '@/stores/orderBook';
+import { estimates, helpRequests, orders } from '@/stores/records';
+import type { MailKind } from './mailRoutes';
+
+export type Recipient = { label: string; address: string; isSample?: boolean };
+
+/** An email that is ready to go. */
+export type Outgoing = {
+  document: MailDocument;
+  /** The first is the default. Its address is empty when it is not known. */
+  recipients: Recipient[];
+  /** Logs the email as sent, and returns the way to take that back. */
+  record: (to: string) => () => void;
+};
+
+type Sources = { profile: Profile; support?: SupportConfig; now: Date };
+
+function logWithEstimate(estimate: Estimate, type: EmailEntry['type'], to: string): () => void {
+  const bid = type === 'estimate' ? bidOf(estimate)?.toFixed(2) : undefined;
+  const entry = { id: newId(), type, to, at: new Date().toISOString(), bid };
+  void reviseEstimate(estimate.id, (current) => withEmail(current, entry));
+  return () => void reviseEstimate(estimate.id, (current) => withoutEmail(current, entry.id, estimate));
+}
+
+function suppliers({ profile, support }: Sources): Recipient[] {
+  return [
+    ...(profile.distributorEmail ? [{ label: 'Distributor', address: profile.distributorEmail }] : []),
+    { label: 'Supplier', address: support?.supplierOrderEmail ?? '', isSample: support?.sample },
+  ];
+}
+
+function customerMail(estimate: Estimate, { profile, now }: Sources): Outgoing | undefined {
+  const offer = customerOfferOf(estimate, now);
+  if (!offer || firstUnfinishedStep(estimate, [])) return undefined;
+  return {
+    document: customerEstimateDocument(offer, profile),
+    recipients: [
+      { label: 'Customer', address: offer.customer.email },
+      { label: 'Me', address: profile.email },
+    ],
+    record: (to) => logWithEstimate(estimate, 'estimate', to),
+  };
+}
+
+function materialListMail(estimate: Estimate, sources: Sources): Outgoing | undefined {
+  if (firstUnfinishedStep(estimate, [], ['job', 'mixes'])) return undefined;
+  return {
+    document: materialListDocument(estimate, sources.profile),
+    recipients: [{ label: 'Me', address: sources.profile.email }, ...suppliers(sources)],
+    record: (to) => logWithEstimate(estimate, 'materialList', to),
+  };
+}
+
+function orderMail(order: Order, sources: Sources): Outgoing | undefined {
+  if (firstProblem(orderProblems(order))) return undefined;
+  const setSent = (sent: Order['sent']): void => changeOrder(order.id, (current) => ({ ...current, sent }));
+  return {
+    document: productOrderDocument(order, sources.profile, sources.now),
+    recipients: suppliers(sources),
+    record: (to) => {
+      setSent({ to, at: new Date().toISOString() });
+      return () => setSent(order.sent);
+    },
+  };
+}
+
+function techHelpMail(job: Estimate | undefined, { profile, support, now }: Sources): Outgoing {
+  return {
+    document: techHelpDocument(profile, now, job),
+    recipients: [{ label: 'Tech support', address: support?.supportEmail ?? '', isSample: support?.sample }],
+    record: (to) => {
+      const request = { ...newRecord(newStamp()), to };
+      void helpRequests.put(request);
+      const unlogFromJob = job && logWithEstimate(job, 'techHelp', to);
+      return () => {
+        void helpRequests.remove(request.id);
+        unlogFromJob?.();
+      };
+    },
+  };
+}
+
+/** The email of this kind. Undefined when its estimate or order is gone or unfinished. */
+export function useOutgoing(kind: MailKind, id: string | undefined, profile: Profile): Outgoing | undefined {
+  const estimate = estimates.useStore(({ items }) => items.find((item) => item.id === id));
+  const order = orders.useStore(({ items }) => items.find((item) => item.id === id));
+  const support = useCatalog((feeds) => feeds.support.data);
+  const [now] = useState(() => new Date());
+  const sources = { profile, support, now };
+  switch (kind) {
+    case 'estimate':
+      return estimate && customerMail(estimate, sources);
+    case 'materialList':
+      return estimate && materialListMail(estimate, sources);
+    case 'order':
+      return order && orderMail(order, sources);
+    case 'techHelp':
+      return techHelpMail(estimate, sources);
+  }
+}

@@ -1,0 +1,3 @@
+export function watchOtherTabs(onWrite: (key: string, text: string | null) => void): void {
+  window.addEventListener('storage', ({ key, newValue }) => key && onWrite(key, newValue));
+}

@@ -1,0 +1,58 @@
+import once from 'lodash/once';
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+import { FEED_NAMES, FEED_SCHEMAS, type FeedName, type Feeds } from '@/domain/catalog/feeds';
+import { instantSchema } from '@/domain/stamp';
+import { catalogCalls } from '@/services/catalog/client';
+import { readRecord } from '@/services/storage/records';
+import { persist } from './storageHealth';
+
+export type Feed<Name extends FeedName> = {
+  data?: Feeds[Name];
+  fetchedAt?: string;
+  /** How the last call ended. Unknown until the first one has. */
+  reach: 'unknown' | 'online' | 'offline';
+};
+
+export const useCatalog = create<{ [Name in FeedName]: Feed<Name> }>(() => ({
+  products: { reach: 'unknown' },
+  media: { reach: 'unknown' },
+  articles: { reach: 'unknown' },
+  support: { reach: 'unknown' },
+}));
+
+function update<Name extends FeedName>(name: Name, change: Partial<Feed<Name>>): void {
+  useCatalog.setState((feeds) => ({ [name]: { ...feeds[name], ...change } }));
+}
+
+// A cache that cannot be read is as good as none: the server has the original.
+async function readCache<Name extends FeedName>(name: Name): Promise<void> {
+  const schema = z.object({ data: FEED_SCHEMAS[name], fetchedAt: instantSchema });
+  const cached = await readRecord(`catalog/${name}`, schema).catch(() => undefined);
+  update(name, { ...cached?.value } as Partial<Feed<Name>>);
+}
+
+const readCaches = once(() => Promise.all(FEED_NAMES.map(readCache)));
+
+let callCount = 0;
+const lastEnded: Partial<Record<FeedName, number>> = {};
+
+/** Answers whether the server gave a sound reply. Anything else leaves the cache as it was. */
+export async function refreshFeed<Name extends FeedName>(name: Name): Promise<boolean> {
+  await readCaches();
+  const call = ++callCount;
+  const reply = await catalogCalls[name]().catch(() => undefined);
+  const data = FEED_SCHEMAS[name].safeParse(reply).data;
+  // A slow call must not undo what a later one found.
+  if (call > (lastEnded[name] ?? 0)) {
+    lastEnded[name] = call;
+    const fetched = data && { data, fetchedAt: new Date().toISOString() };
+    update(name, { ...fetched, reach: fetched ? 'online' : 'offline' });
+    if (fetched) await persist(`catalog/${name}`, fetched);
+  }
+  return data !== undefined;
+}
+
+export async function refreshCatalog(): Promise<boolean> {
+  return (await Promise.all(FEED_NAMES.map(refreshFeed))).every(Boolean);
+}

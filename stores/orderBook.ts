@@ -1,0 +1,30 @@
+import type { Estimate } from '@/domain/estimate/schema';
+import { newOrder, orderForJob, type Order } from '@/domain/order';
+import { newStamp } from '@/services/device/stamp';
+import { orders } from './records';
+
+export function putOrder(order: Order): Promise<boolean> {
+  return orders.put({ ...order, updatedAt: new Date().toISOString() });
+}
+
+export function unsentStockingOrder(all: Order[]): Order | undefined {
+  return all.find((order) => !order.job && !order.sent);
+}
+
+/** Changes the unsent stocking order, starting one if there is none. */
+export function changeStockingOrder(change: (order: Order) => Order): void {
+  void putOrder(change(unsentStockingOrder(orders.all()) ?? newOrder(newStamp())));
+}
+
+export function changeOrder(id: string, change: (order: Order) => Order): void {
+  const order = orders.find(id);
+  if (order) void putOrder(change(order));
+}
+
+/** The job's unsent order, or a new one, in step with its material list. */
+export function startJobOrder(estimate: Estimate): Order {
+  const unsent = orders.all().find((order) => order.estimateId === estimate.id && !order.sent);
+  const order = orderForJob(unsent ?? newOrder(newStamp()), estimate);
+  void putOrder(order);
+  return order;
+}
