@@ -1,0 +1,86 @@
+import { anEstimate, PROFILE } from '@/tests/fixtures';
+import { device, launch } from '@/tests/launch';
+
+beforeEach(() => device.clear());
+
+test('an untouched estimate leaves nothing behind', async () => {
+  const app = await launch();
+  app.openEstimate('new', true);
+  app.flushDraft();
+  expect(app.useDraftStore.getState().estimate?.jobNumber).toMatch(/-001$/);
+  expect((await launch()).estimates.all()).toEqual([]);
+  expect(await device.getAllKeys()).toEqual([]);
+});
+
+test('invalid work comes back after a restart', async () => {
+  const app = await launch();
+  app.openEstimate('new', true);
+  app.changeDraft({ area: '20x' });
+  await app.saveDraft();
+  expect((await launch()).estimates.find('new')?.area).toBe('20x');
+});
+
+test('a failed write is reported, stays on show and can be retried', async () => {
+  const app = await launch();
+  device.setItem.mockRejectedValueOnce(new Error('Disk full'));
+  expect(await app.estimates.put(anEstimate())).toBe(false);
+  expect(app.estimates.all()).toEqual([anEstimate()]);
+  expect(Object.keys(app.useStorageHealth.getState().unsaved)).toEqual(['estimate/patio']);
+
+  await app.retryUnsaved();
+  expect(app.useStorageHealth.getState().unsaved).toEqual({});
+  expect((await launch()).estimates.all()).toEqual([anEstimate()]);
+});
+
+test('damaged and newer records are kept and reported, and the rest load', async () => {
+  await (await launch()).estimates.put(anEstimate());
+  await device.setItem('estimate/cut', '{"version":1,"val');
+  await device.setItem('estimate/next', '{"version":2,"value":{}}');
+  const app = await launch();
+  expect(app.estimates.all()).toEqual([anEstimate()]);
+  expect(app.useStorageHealth.getState().unreadable).toEqual({ 'estimate/cut': 'damaged', 'estimate/next': 'newer' });
+  expect(await device.getItem('estimate/cut')).toBe('{"version":1,"val');
+  expect(await device.getItem('estimate/next')).toBe('{"version":2,"value":{}}');
+});
+
+test('saving over an unreadable record keeps a copy of it', async () => {
+  await device.setItem('profile', 'garbled');
+  await (await launch()).savedProfile.put(PROFILE);
+  const kept = (await device.getAllKeys()).filter((key) => key.startsWith('kept/'));
+  expect(await Promise.all(kept.map((key) => device.getItem(key)))).toEqual(['garbled']);
+});
+
+test('a failed read is not taken for an empty archive', async () => {
+  device.getAllKeys.mockRejectedValueOnce(new Error('Locked'));
+  expect((await launch()).useLoadState.getState().archive).toBe('failed');
+});
+
+test('deleting an estimate unlinks its orders and retires its number', async () => {
+  const before = await launch();
+  before.openEstimate('first', true);
+  await before.saveDraft();
+  const estimate = before.estimates.find('first')!;
+  before.startJobOrder(estimate);
+  expect(await before.deleteEstimate('first')).toBe(true);
+
+  const app = await launch();
+  expect(app.estimates.all()).toEqual([]);
+  expect(app.orders.all()).toMatchObject([{ estimateId: null, job: { jobNumber: estimate.jobNumber } }]);
+  app.openEstimate('second', true);
+  expect(app.useDraftStore.getState().estimate?.jobNumber).toMatch(/-002$/);
+});
+
+test('a restore adds to the device and removes nothing', async () => {
+  const app = await launch();
+  await app.estimates.put(anEstimate());
+  await app.restoreHoldings({
+    ...app.currentHoldings(),
+    estimates: [anEstimate({ id: 'deck', jobNumber: '2027-009' })],
+  });
+  expect(
+    (await launch()).estimates
+      .all()
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(['deck', 'patio']);
+});
