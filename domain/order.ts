@@ -83,11 +83,13 @@ export function orderedLines(order: Order): { line: OrderLine; count: Big }[] {
   });
 }
 
+export const EMPTY_ORDER = 'The order is empty: add at least one product';
+
 export function orderProblems(order: Order): Problems {
   return {
     ...Object.fromEntries(order.lines.map((line) => [`line:${line.productId}`, readQuantity(line).problem])),
     notes: readText(order.notes, { limit: LONG_TEXT_LIMIT }).problem,
-    lines: orderedLines(order).length === 0 ? 'The order is empty: add at least one product' : undefined,
+    lines: orderedLines(order).length === 0 ? EMPTY_ORDER : undefined,
   };
 }
 

@@ -23,5 +23,9 @@ export function useCatalogNote(): CatalogNote | undefined {
   const updated = `Updated ${showInstant(fetchedAt)}`;
   if (reach === 'offline') return { title: 'Saved catalog', detail: updated, isWarning: true };
   const isSample = data.some((product) => product.sample);
-  return { title: isSample ? 'Sample catalog: prices are made up' : 'Supplier’s catalog', detail: updated, isWarning: false };
+  return {
+    title: isSample ? 'Sample catalog: prices are made up' : 'Supplier’s catalog',
+    detail: updated,
+    isWarning: false,
+  };
 }

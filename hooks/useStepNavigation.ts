@@ -22,7 +22,9 @@ export function useStepNavigation(): { goTo: (step: EstimateStep) => void; goBac
   function goTo(step: EstimateStep): void {
     if (step === current) return;
     if (current === 'job') confirmJobNumber();
-    const visited = (navigation.getState()?.routes ?? []).map(({ params }) => params as Partial<StepParams> | undefined);
+    const visited = (navigation.getState()?.routes ?? []).map(
+      ({ params }) => params as Partial<StepParams> | undefined,
+    );
     const depth = visited.reverse().findIndex((params) => params?.id === id && params.step === step);
     if (depth > 0) router.dismiss(depth);
     else pushStep({ id, step });

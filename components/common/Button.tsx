@@ -49,7 +49,11 @@ export function IconButton({ label, icon, kind = 'plain', shape = 'round', ...re
   const { fill, ink } = KINDS[kind];
   const size = shape === 'round' ? 'h-11 w-11 rounded-full' : 'h-12 w-12 rounded-14';
   return (
-    <Tap aria-label={label} className={`items-center justify-center ${size} ${fill} ${rest.disabled ? 'opacity-50' : ''}`} {...rest}>
+    <Tap
+      aria-label={label}
+      className={`items-center justify-center ${size} ${fill} ${rest.disabled ? 'opacity-50' : ''}`}
+      {...rest}
+    >
       <Glyph name={icon} ink={ink} />
     </Tap>
   );

@@ -15,10 +15,20 @@ type Props<Value, Extra = unknown> = {
 };
 
 /** `tabs` when it switches what the screen shows, and not an answer in a form. */
-export function Segments<Value>({ label, choices, value, onChange, tabs }: Props<Value> & { tabs?: boolean }): ReactElement {
+export function Segments<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  tabs,
+}: Props<Value> & { tabs?: boolean }): ReactElement {
   const isReadOnly = useReadOnly();
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} className="flex-row flex-wrap rounded-12 bg-inset p-1">
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className="flex-row flex-wrap rounded-12 bg-inset p-1"
+    >
       {choices.map((choice) => {
         const isOn = choice.value === value;
         return (
@@ -54,7 +64,9 @@ export function Chips<Value>({ label, choices, value, onChange }: Props<Value>):
             onPress={() => onChange(choice.value)}
             className="min-h-11 min-w-11 justify-center"
           >
-            <View className={`items-center rounded-20 border px-2.5 py-2 ${isOn ? 'border-accent bg-accent' : 'border-rule bg-card'}`}>
+            <View
+              className={`items-center rounded-20 border px-2.5 py-2 ${isOn ? 'border-accent bg-accent' : 'border-rule bg-card'}`}
+            >
               <Txt look="tag" ink={isOn ? 'card' : 'slate'}>
                 {choice.label}
               </Txt>

@@ -14,7 +14,14 @@ const KEYPADS = {
   whole: { inputMode: 'numeric', selectTextOnFocus: true },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
-  long: { multiline: true, textAlignVertical: 'top', submitBehavior: 'newline', blurOnSubmit: false, returnKeyType: 'default', onSubmitEditing: undefined },
+  long: {
+    multiline: true,
+    textAlignVertical: 'top',
+    submitBehavior: 'newline',
+    blurOnSubmit: false,
+    returnKeyType: 'default',
+    onSubmitEditing: undefined,
+  },
 } satisfies Record<string, TextInputProps>;
 
 // Text a little over its limit is kept, to be trimmed. A paste far past it would not fit in the device's storage.
@@ -61,7 +68,9 @@ export function Field(props: FieldProps): ReactElement {
 
   function change(text: string): void {
     const isKept = text.length <= MOST_KEPT[keypad === 'long' ? 'long' : 'oneLine'];
-    setRefusal(isKept ? undefined : `Too long: ${text.length.toLocaleString('en-US')} characters, so it was not entered`);
+    setRefusal(
+      isKept ? undefined : `Too long: ${text.length.toLocaleString('en-US')} characters, so it was not entered`,
+    );
     setEdited(true);
     if (isKept) onChange(text);
   }
@@ -77,8 +86,14 @@ export function Field(props: FieldProps): ReactElement {
     <View className={`gap-1.5 ${className}`}>
       {!props.unlabelled && <FieldLabel label={label} optional={props.optional} />}
       <View className="flex-row flex-wrap gap-2">
-        <View className={`min-h-12 shrink grow basis-16 flex-row items-center gap-1 rounded-12 border-[1.5px] px-3 ${problem ? 'border-red bg-redWash' : restingBorder}`}>
-          {prefix && <Txt look="name" ink="slate">{prefix}</Txt>}
+        <View
+          className={`min-h-12 shrink grow basis-16 flex-row items-center gap-1 rounded-12 border-[1.5px] px-3 ${problem ? 'border-red bg-redWash' : restingBorder}`}
+        >
+          {prefix && (
+            <Txt look="name" ink="slate">
+              {prefix}
+            </Txt>
+          )}
           <Input
             ref={input}
             aria-label={label}
@@ -98,12 +113,20 @@ export function Field(props: FieldProps): ReactElement {
             {...KEYPADS[keypad]}
             {...described}
           />
-          {suffix && <Txt look="note" ink="slate">{suffix}</Txt>}
+          {suffix && (
+            <Txt look="note" ink="slate">
+              {suffix}
+            </Txt>
+          )}
         </View>
         {props.beside}
       </View>
       {problem && <ProblemText id={messageId} problem={problem} />}
-      {!problem && hint ? <Txt look="detail" ink="muted">{hint}</Txt> : null}
+      {!problem && hint ? (
+        <Txt look="detail" ink="muted">
+          {hint}
+        </Txt>
+      ) : null}
     </View>
   );
 }
@@ -111,8 +134,14 @@ export function Field(props: FieldProps): ReactElement {
 export function FieldLabel({ label, optional }: { label: string; optional?: boolean }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-      <Txt look="field" ink="body">{label}</Txt>
-      {optional && <Txt look="small" ink="muted">Optional</Txt>}
+      <Txt look="field" ink="body">
+        {label}
+      </Txt>
+      {optional && (
+        <Txt look="small" ink="muted">
+          Optional
+        </Txt>
+      )}
     </View>
   );
 }

@@ -18,7 +18,10 @@ type SquareProps = { name: GlyphName; size?: number; tone?: Tone };
 export function GlyphSquare({ name, size = 44, tone = 'accent' }: SquareProps): ReactElement {
   const { wash, ink } = TONES[tone];
   return (
-    <View className={`items-center justify-center ${wash}`} style={{ width: size, height: size, borderRadius: size > 60 ? 28 : 12 }}>
+    <View
+      className={`items-center justify-center ${wash}`}
+      style={{ width: size, height: size, borderRadius: size > 60 ? 28 : 12 }}
+    >
       <Glyph name={name} size={Math.round(size * 0.48)} ink={ink} />
     </View>
   );

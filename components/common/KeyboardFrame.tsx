@@ -17,7 +17,13 @@ export type KeyboardFrameProps = {
 const CLEARANCE = 48;
 
 /** A scrolling page and its footer, with the focused field kept clear of both footer and keyboard. */
-export function KeyboardFrame({ scrollRef, refreshControl, footer, footerRises = false, children }: KeyboardFrameProps): ReactElement {
+export function KeyboardFrame({
+  scrollRef,
+  refreshControl,
+  footer,
+  footerRises = false,
+  children,
+}: KeyboardFrameProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (

@@ -18,7 +18,10 @@ type Props = { tone: Tone; icon?: GlyphName; title: string; detail?: string; chi
 export function Notice({ tone, icon = TONE_ICONS[tone], title, detail, children }: Props): ReactElement {
   const { wash, ink } = TONES[tone];
   return (
-    <View role={tone === 'red' ? 'alert' : 'status'} className={`flex-row flex-wrap items-center justify-end gap-2 rounded-12 p-3 ${wash}`}>
+    <View
+      role={tone === 'red' ? 'alert' : 'status'}
+      className={`flex-row flex-wrap items-center justify-end gap-2 rounded-12 p-3 ${wash}`}
+    >
       <View className="grow basis-32 flex-row gap-2.5">
         <Glyph name={icon} ink={ink} />
         <View className="flex-1">

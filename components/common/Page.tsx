@@ -34,7 +34,12 @@ export function Page({ header, footer, children, ...frame }: Props): ReactElemen
   return (
     <PageFrame header={header}>
       <KeyboardFrame scrollRef={scroll} footer={footer && <PageFooter>{footer}</PageFooter>} {...frame}>
-        <View ref={column} collapsable={false} className={`${COLUMN} gap-3 px-4 pt-3`} style={{ paddingBottom: footer ? 16 : bottom + 32 }}>
+        <View
+          ref={column}
+          collapsable={false}
+          className={`${COLUMN} gap-3 px-4 pt-3`}
+          style={{ paddingBottom: footer ? 16 : bottom + 32 }}
+        >
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardFrame>

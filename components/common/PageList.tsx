@@ -12,7 +12,13 @@ type Props<Item> = {
 };
 
 /** A list of any length, of which only the rows near the screen are drawn. */
-export function PageList<Item extends { id: string }>({ items, draw, before, after, whenEmpty }: Props<Item>): ReactElement {
+export function PageList<Item extends { id: string }>({
+  items,
+  draw,
+  before,
+  after,
+  whenEmpty,
+}: Props<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <FlatList

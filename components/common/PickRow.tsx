@@ -34,7 +34,9 @@ export function PickRow({ icon, name, detail, isPicked, onToggle, children }: Pr
             {detail}
           </Txt>
         </View>
-        <View className={`h-8 w-8 items-center justify-center rounded-10 border-[1.5px] ${isPicked ? 'border-accent bg-accent' : 'border-edge bg-card'}`}>
+        <View
+          className={`h-8 w-8 items-center justify-center rounded-10 border-[1.5px] ${isPicked ? 'border-accent bg-accent' : 'border-edge bg-card'}`}
+        >
           {isPicked && <Glyph name="checkmark" ink="card" />}
         </View>
       </Tap>

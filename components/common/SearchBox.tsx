@@ -21,7 +21,9 @@ export function SearchBox({ label, placeholder = label, value, onChange }: Props
         returnKeyType="search"
         className="min-w-0 flex-1 self-stretch py-2.5 font-medium text-[1rem] text-title"
       />
-      {value !== '' && <IconButton label="Clear search" icon="close-circle" kind="quiet" onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton label="Clear search" icon="close-circle" kind="quiet" onPress={() => onChange('')} />
+      )}
     </View>
   );
 }

@@ -47,8 +47,14 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
   const heading = (
     <View className="flex-row items-center gap-3 bg-card px-4 pb-3">
       <View className="flex-1">
-        <Txt look="heading" level={1}>{title}</Txt>
-        {subtitle ? <Txt look="detail" ink="muted">{subtitle}</Txt> : null}
+        <Txt look="heading" level={1}>
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Txt look="detail" ink="muted">
+            {subtitle}
+          </Txt>
+        ) : null}
       </View>
       <IconButton label="Close" icon="close" onPress={close} />
     </View>
@@ -57,7 +63,14 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
 
   return (
     <Overlay label={title} onDismiss={close}>
-      <Pressable accessible={false} focusable={false} tabIndex={-1} onPress={close} className="absolute inset-0" style={{ backgroundColor: SCRIM }} />
+      <Pressable
+        accessible={false}
+        focusable={false}
+        tabIndex={-1}
+        onPress={close}
+        className="absolute inset-0"
+        style={{ backgroundColor: SCRIM }}
+      />
       <BottomSheet
         ref={sheet}
         snapPoints={tall ? TALL : undefined}

@@ -25,7 +25,9 @@ export function Shortlist<Item>({ items, searchLabel, search, most, isKept, draw
       {items.filter((item) => shown.has(item) || isKept?.(item)).map(draw)}
       {isLong && (matches.length === 0 || matches.length > most) && (
         <Txt look="detail" ink="muted" className="text-center">
-          {matches.length === 0 ? 'Nothing matches that search.' : `Showing ${most} of ${matches.length}. Search to find the rest.`}
+          {matches.length === 0
+            ? 'Nothing matches that search.'
+            : `Showing ${most} of ${matches.length}. Search to find the rest.`}
         </Txt>
       )}
     </>

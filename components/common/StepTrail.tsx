@@ -18,11 +18,24 @@ export function StepTrail({ steps }: { steps: TrailStep[] }): ReactElement {
   return (
     <View role="tablist" aria-label="Steps" className="-mx-4 flex-row">
       {steps.map(({ label, state, onPress }, index) => (
-        <Tap key={label} role="tab" aria-label={label} aria-selected={state === 'current'} onPress={onPress} className="grow basis-auto items-center gap-0.5">
+        <Tap
+          key={label}
+          role="tab"
+          aria-label={label}
+          aria-selected={state === 'current'}
+          onPress={onPress}
+          className="grow basis-auto items-center gap-0.5"
+        >
           <View className="flex-row items-center gap-1 self-stretch">
             {connector(index > 0, index <= reached)}
             <View className={`min-h-8 min-w-8 items-center justify-center rounded-full border-[1.5px] ${DISCS[state]}`}>
-              {state === 'done' ? <Glyph name="checkmark" size={18} /> : <Txt look="tag" ink={state === 'current' ? 'card' : 'muted'}>{index + 1}</Txt>}
+              {state === 'done' ? (
+                <Glyph name="checkmark" size={18} />
+              ) : (
+                <Txt look="tag" ink={state === 'current' ? 'card' : 'muted'}>
+                  {index + 1}
+                </Txt>
+              )}
             </View>
             {connector(index < steps.length - 1, index < reached)}
           </View>

@@ -16,9 +16,30 @@ type Props = {
 export function Stepper({ name, of, text, count = 0, onChange }: Props): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
-      <IconButton label={`Fewer ${of}`} icon="remove" kind="secondary" repeats disabled={count === 0} onPress={() => onChange(String(count - 1))} />
-      <Field name={name} label={`Quantity of ${of}`} unlabelled keypad="whole" value={text} onChange={onChange} className="w-[4.5rem]" />
-      <IconButton label={`More ${of}`} icon="add" kind="secondary" repeats onPress={() => onChange(String(count + 1))} />
+      <IconButton
+        label={`Fewer ${of}`}
+        icon="remove"
+        kind="secondary"
+        repeats
+        disabled={count === 0}
+        onPress={() => onChange(String(count - 1))}
+      />
+      <Field
+        name={name}
+        label={`Quantity of ${of}`}
+        unlabelled
+        keypad="whole"
+        value={text}
+        onChange={onChange}
+        className="w-[4.5rem]"
+      />
+      <IconButton
+        label={`More ${of}`}
+        icon="add"
+        kind="secondary"
+        repeats
+        onPress={() => onChange(String(count + 1))}
+      />
     </View>
   );
 }

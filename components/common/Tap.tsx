@@ -12,7 +12,14 @@ type Props = Omit<PressableProps, 'onPress' | 'children'> & {
 };
 
 /** Everything that can be tapped. A button acts once for a double tap, and not again while its action is running. */
-export function Tap({ onPress, role = 'button', repeats, once = role === 'button' && !repeats, className = '', ...rest }: Props): ReactElement {
+export function Tap({
+  onPress,
+  role = 'button',
+  repeats,
+  once = role === 'button' && !repeats,
+  className = '',
+  ...rest
+}: Props): ReactElement {
   const isBusy = useRef(false);
 
   function press(event: GestureResponderEvent): void {

@@ -8,7 +8,8 @@ let last = { timestamp: -Infinity, pageX: 0, pageY: 0 };
 
 /** Whether this is the second half of a double tap, even one that lands on the next screen. */
 export function isRepeatTap({ nativeEvent: { timestamp, pageX, pageY } }: GestureResponderEvent): boolean {
-  const isRepeat = timestamp - last.timestamp < DOUBLE_TAP_MS && Math.hypot(pageX - last.pageX, pageY - last.pageY) < THUMB;
+  const isRepeat =
+    timestamp - last.timestamp < DOUBLE_TAP_MS && Math.hypot(pageX - last.pageX, pageY - last.pageY) < THUMB;
   last = { timestamp, pageX, pageY };
   return isRepeat;
 }

@@ -21,7 +21,13 @@ const SLOTS = [
 function Slot({ path, name, caption, icon }: (typeof SLOTS)[number]): ReactElement {
   const isOn = usePathname() === path;
   return (
-    <Tap role="tab" aria-label={name} aria-selected={isOn} onPress={() => router.navigate(path)} className="flex-1 items-center justify-center py-1">
+    <Tap
+      role="tab"
+      aria-label={name}
+      aria-selected={isOn}
+      onPress={() => router.navigate(path)}
+      className="flex-1 items-center justify-center py-1"
+    >
       <View className={`h-8.5 w-11.5 items-center justify-center rounded-full ${isOn ? 'bg-tint' : 'bg-transparent'}`}>
         <Glyph name={isOn ? icon : `${icon}-outline`} size={22} ink={isOn ? 'deep' : 'muted'} />
       </View>
@@ -41,8 +47,18 @@ function BottomBar(): ReactElement {
       <View className="rounded-t-24 border border-b-0 border-rule bg-card" style={{ paddingBottom: bottom }}>
         <View role="tablist" aria-label="Main" className={`${COLUMN} h-15 flex-row`}>
           {slots.slice(0, 2)}
-          <Tap role="tab" aria-label="New Estimate" aria-selected={false} once onPress={startEstimate} className="-mt-4 flex-1 items-center">
-            <View className="h-13.5 w-13.5 items-center justify-center rounded-full border-4 border-card bg-accent" style={RAISED_SHADOW}>
+          <Tap
+            role="tab"
+            aria-label="New Estimate"
+            aria-selected={false}
+            once
+            onPress={startEstimate}
+            className="-mt-4 flex-1 items-center"
+          >
+            <View
+              className="h-13.5 w-13.5 items-center justify-center rounded-full border-4 border-card bg-accent"
+              style={RAISED_SHADOW}
+            >
               <Glyph name="add" size={28} ink="card" />
             </View>
           </Tap>

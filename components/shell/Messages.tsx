@@ -9,7 +9,9 @@ import { Txt } from '../common/Txt';
 
 /** Clear of the tab bar and of a step's footer. */
 const TOAST_OFFSET = 92;
-const TOAST_LOOK = { titleStyle: { fontFamily: 'Inter-SemiBold', fontWeight: 'normal', color: palette.title } } as const;
+const TOAST_LOOK = {
+  titleStyle: { fontFamily: 'Inter-SemiBold', fontWeight: 'normal', color: palette.title },
+} as const;
 
 function QuestionDialog(): ReactElement | null {
   const question = useQuestion(({ open }) => open);
@@ -19,11 +21,18 @@ function QuestionDialog(): ReactElement | null {
     <Overlay label={title} onDismiss={() => answer(false)}>
       <View className="flex-1 items-center justify-center p-6" style={{ backgroundColor: SCRIM }}>
         <View className="w-full max-w-[400px] gap-2 rounded-24 bg-card p-5">
-          <Txt look="heading" level={1}>{title}</Txt>
+          <Txt look="heading" level={1}>
+            {title}
+          </Txt>
           <Txt ink="slate">{message}</Txt>
           <View className="flex-row flex-wrap gap-2 pt-3">
             <Button label={no} kind="plain" className="grow" onPress={() => answer(false)} />
-            <Button label={yes} kind={destructive ? 'destructive' : 'primary'} className="grow" onPress={() => answer(true)} />
+            <Button
+              label={yes}
+              kind={destructive ? 'destructive' : 'primary'}
+              className="grow"
+              onPress={() => answer(true)}
+            />
           </View>
         </View>
       </View>
@@ -34,7 +43,14 @@ function QuestionDialog(): ReactElement | null {
 export function Messages(): ReactElement {
   return (
     <>
-      <Toaster position="bottom-center" theme="light" offset={TOAST_OFFSET} duration={2500} visibleToasts={1} toastOptions={TOAST_LOOK} />
+      <Toaster
+        position="bottom-center"
+        theme="light"
+        offset={TOAST_OFFSET}
+        duration={2500}
+        visibleToasts={1}
+        toastOptions={TOAST_LOOK}
+      />
       <QuestionDialog />
     </>
   );

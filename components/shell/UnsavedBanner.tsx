@@ -14,7 +14,11 @@ export function UnsavedBanner(): ReactElement | null {
   return (
     <View className="bg-redWash" style={{ paddingTop: top }}>
       <View className={COLUMN}>
-        <Notice tone="red" title="Couldn’t save" detail="Storage may be full. Your work is still on screen: free some space, then retry.">
+        <Notice
+          tone="red"
+          title="Couldn’t save"
+          detail="Storage may be full. Your work is still on screen: free some space, then retry."
+        >
           <Button label="Retry" kind="outline" compact onPress={retryUnsaved} />
         </Notice>
       </View>

@@ -12,7 +12,12 @@ let printFrame: HTMLIFrameElement | undefined;
 /** expo-print would print the screen, margin and all, so this prints a frame that holds only the document. */
 export async function sharePdf(name: string, html: string): Promise<void> {
   printFrame?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html, ariaHidden: 'true', tabIndex: -1 });
+  const frame = Object.assign(document.createElement('iframe'), {
+    title: name,
+    srcdoc: html,
+    ariaHidden: 'true',
+    tabIndex: -1,
+  });
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
   printFrame = frame;
   await new Promise((loaded) => {

@@ -1,0 +1,60 @@
+import debounce from 'lodash/debounce';
+import { useState, type ReactElement } from 'react';
+import { searchArchive } from '@/domain/estimate/archive';
+import { ESTIMATE_STATUSES, type EstimateStatus } from '@/domain/estimate/schema';
+import { STATUS_BADGES } from '@/domain/estimate/status';
+import { showCount } from '@/domain/units';
+import { startEstimate } from '@/hooks/estimateRoutes';
+import { estimates } from '@/stores/records';
+import { Button } from '../common/Button';
+import { Chips } from '../common/Choices';
+import { PageFrame } from '../common/Page';
+import { PageHeader } from '../common/PageHeader';
+import { PageList } from '../common/PageList';
+import { SearchBox } from '../common/SearchBox';
+import { Vacant } from '../common/Vacant';
+import { ArchiveCard } from './ArchiveCard';
+
+const FILTERS = [
+  { value: undefined, label: 'All' },
+  ...ESTIMATE_STATUSES.map((value) => ({ value, label: STATUS_BADGES[value].label })),
+];
+
+export function ArchiveScreen(): ReactElement {
+  const archive = estimates.useStore(({ items }) => items);
+  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
+  const [searchSoon] = useState(() => debounce(setQuery, 120));
+  const [status, setFilter] = useState<EstimateStatus>();
+  function type(text: string): void {
+    setTyped(text);
+    searchSoon(text);
+  }
+  const header = (
+    <PageHeader topLevel title="Archive" subtitle={showCount(archive.length, 'estimate')}>
+      <SearchBox label="Search estimates" placeholder="Customer, address or job number" value={typed} onChange={type} />
+      <Chips label="Status" choices={FILTERS} value={status} onChange={setFilter} />
+    </PageHeader>
+  );
+  const vacant =
+    archive.length > 0 ? (
+      <Vacant icon="search-outline" title="No estimates match" detail="Try fewer words, or another status." />
+    ) : (
+      <Vacant
+        icon="file-tray-outline"
+        title="No estimates yet – create your first"
+        detail="Every estimate is kept here as you type it."
+      >
+        <Button label="Start an estimate" icon="add" onPress={startEstimate} />
+      </Vacant>
+    );
+  return (
+    <PageFrame header={header}>
+      <PageList
+        items={searchArchive(archive, query, status)}
+        draw={(estimate) => <ArchiveCard estimate={estimate} />}
+        whenEmpty={vacant}
+      />
+    </PageFrame>
+  );
+}

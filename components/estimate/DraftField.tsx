@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { FIELD_CHECKS, type TypedField } from '@/domain/estimate/steps';
+import { editDraft } from '@/hooks/editDraft';
+import { useDraft } from '@/hooks/useDraft';
+import { estimates } from '@/stores/records';
+import { Field, type FieldProps } from '../common/Field';
+
+type Props = Omit<FieldProps, 'name' | 'value' | 'onChange' | 'problem'> & { name: TypedField };
+
+/** A field of the open estimate. It reads only its own text and its own problem. */
+export function DraftField({ name, ...rest }: Props): ReactElement {
+  const value = useDraft((estimate) => estimate[name]);
+  const problem = useDraft((estimate) => FIELD_CHECKS[name](estimate, estimates.all()));
+  return (
+    <Field name={name} value={value} problem={problem} onChange={(text) => editDraft({ [name]: text })} {...rest} />
+  );
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { withJobType } from '@/domain/estimate/lines';
+import { measuredTotal } from '@/domain/estimate/measure';
+import { JOB_TYPES, JOB_TYPE_LABELS, type Estimate } from '@/domain/estimate/schema';
+import { NUMBER_RULES, readNumber } from '@/domain/numbers';
+import { showArea, showCount } from '@/domain/units';
+import { editDraft } from '@/hooks/editDraft';
+import { openDraft, useDraft } from '@/hooks/useDraft';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { OptionCards } from '../common/Choices';
+import { useForm } from '../common/Form';
+import { DraftField } from './DraftField';
+import { MeasureSheet } from './MeasureSheet';
+import { StepPage, useNextStep } from './StepPage';
+
+const JOB_LOOKS = {
+  horizontal: { icon: 'layers-outline', detail: 'Patios, walks, driveways and floors' },
+  vertical: { icon: 'albums-outline', detail: 'Walls and fireplaces, over a scratch coat' },
+  woodDeck: { icon: 'reorder-four-outline', detail: 'Decks and porches' },
+  stamped: { icon: 'grid-outline', detail: 'Stone, slate and plank patterns' },
+} as const;
+
+const JOB_CHOICES = JOB_TYPES.map((value) => ({ value, label: JOB_TYPE_LABELS[value], ...JOB_LOOKS[value] }));
+
+function measuredHint({ sections, area }: Estimate): string | undefined {
+  if (sections.length === 0) return undefined;
+  const total = measuredTotal(sections).value;
+  if (!total) return 'The measured sections are unfinished, and not in use.';
+  const isUsed = readNumber(area, NUMBER_RULES.area).value?.eq(total);
+  return isUsed
+    ? `From ${showCount(sections.length, 'measured section')}`
+    : `Differs from the measured ${showArea(total)}.`;
+}
+
+export function JobStep(): ReactElement {
+  const handle = useForm();
+  const goOn = useNextStep(handle, 'job');
+  const jobType = useDraft((estimate) => estimate.jobType);
+  const hint = useDraft(measuredHint);
+  const [isMeasuring, setMeasuring] = useState(false);
+  return (
+    <StepPage step="job" handle={handle}>
+      <Card>
+        <DraftField name="customerName" label="Customer name" keypad="name" />
+        <DraftField name="customerAddress" label="Job address" keypad="name" />
+        <DraftField name="customerPhone" label="Customer phone" keypad="phone" optional />
+        <DraftField name="customerEmail" label="Customer email" keypad="email" optional />
+        <DraftField name="jobNumberText" label="Job number" keypad="code" />
+      </Card>
+      <Card title="The work">
+        <OptionCards
+          label="Job type"
+          choices={JOB_CHOICES}
+          value={jobType}
+          onChange={(type) => type !== jobType && editDraft(withJobType(openDraft(), type))}
+        />
+        <DraftField
+          name="area"
+          label="Square footage"
+          keypad="decimal"
+          suffix="sq ft"
+          hint={hint}
+          onReturn={goOn}
+          beside={<Button label="Measure" kind="secondary" icon="resize-outline" onPress={() => setMeasuring(true)} />}
+        />
+      </Card>
+      {isMeasuring && <MeasureSheet onClose={() => setMeasuring(false)} />}
+    </StepPage>
+  );
+}

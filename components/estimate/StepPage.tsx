@@ -1,0 +1,105 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { STATUS_BADGES, isReadOnly } from '@/domain/estimate/status';
+import { ESTIMATE_STEPS, STEP_LABELS, stepHoldup, stepProblems, type EstimateStep } from '@/domain/estimate/steps';
+import { setStatus } from '@/hooks/estimateActions';
+import { leaveEstimate, type StepParams } from '@/hooks/estimateRoutes';
+import { openDraft, useDraft } from '@/hooks/useDraft';
+import { useStepNavigation } from '@/hooks/useStepNavigation';
+import { estimates } from '@/stores/records';
+import { Button, IconButton } from '../common/Button';
+import { Form, type FormHandle } from '../common/Form';
+import { Notice } from '../common/Notice';
+import { Page } from '../common/Page';
+import { PageHeader, goBack } from '../common/PageHeader';
+import { Pill } from '../common/Pill';
+import { StepTrail } from '../common/StepTrail';
+import { CostStrip } from './LiveFigure';
+
+function StepHeader({ step }: { step: EstimateStep }): ReactElement {
+  const { goTo } = useStepNavigation();
+  const title = useDraft((estimate) => estimate.customerName.trim() || 'New estimate');
+  const jobNumber = useDraft((estimate) => estimate.jobNumber);
+  const status = useDraft((estimate) => estimate.status);
+  // Only the current step can change while this is drawn, so the others are judged once.
+  const [done] = useState(() => ESTIMATE_STEPS.filter((other) => !stepHoldup(other, openDraft(), estimates.all())));
+  const stateOf = (other: EstimateStep): 'done' | 'ahead' => (done.includes(other) ? 'done' : 'ahead');
+  return (
+    <PageHeader
+      title={title}
+      subtitle={`Job ${jobNumber}`}
+      leading={<IconButton label="Close estimate" icon="close" onPress={leaveEstimate} />}
+      trailing={<Pill {...STATUS_BADGES[status]} />}
+    >
+      <StepTrail
+        steps={ESTIMATE_STEPS.map((other) => ({
+          label: STEP_LABELS[other],
+          state: other === step ? 'current' : stateOf(other),
+          onPress: () => goTo(other),
+        }))}
+      />
+    </PageHeader>
+  );
+}
+
+export function passesStep(handle: FormHandle, step: EstimateStep): boolean {
+  return handle.passes(stepProblems(step, openDraft(), estimates.all()));
+}
+
+/** Goes on from a step whose fields are sound. */
+export function useNextStep(handle: FormHandle, step: EstimateStep): () => void {
+  const { goTo } = useStepNavigation();
+  return () => {
+    if (passesStep(handle, step)) goTo(ESTIMATE_STEPS[ESTIMATE_STEPS.indexOf(step) + 1] ?? step);
+  };
+}
+
+type Props = { step: EstimateStep; handle: FormHandle; showsCost?: boolean; actions?: ReactNode; children: ReactNode };
+
+export function StepPage({ step, handle, showsCost, actions, children }: Props): ReactElement {
+  const { detour } = useLocalSearchParams<StepParams>();
+  const { goTo, goBack: stepBack } = useStepNavigation();
+  const goOn = useNextStep(handle, step);
+  const isLocked = useDraft(isReadOnly);
+  const next = ESTIMATE_STEPS[ESTIMATE_STEPS.indexOf(step) + 1];
+  const mustShowProblems = detour === 'fix' && !handle.isAttempted;
+  useEffect(() => {
+    if (mustShowProblems) passesStep(handle, step);
+  }, [mustShowProblems, handle, step]);
+
+  const footer = (
+    <>
+      {showsCost && <CostStrip />}
+      <View className="flex-row flex-wrap gap-2">
+        {detour ? (
+          <Button
+            label="Pricing"
+            spoken="Back to Pricing"
+            kind="secondary"
+            icon="arrow-back"
+            onPress={() => goTo('pricing')}
+          />
+        ) : (
+          <IconButton label="Back" icon="arrow-back" shape="square" onPress={stepBack} />
+        )}
+        {next && (
+          <Button label={`Next: ${STEP_LABELS[next]}`} iconAfter="arrow-forward" className="grow" onPress={goOn} />
+        )}
+        {actions}
+      </View>
+    </>
+  );
+  return (
+    <Page header={<StepHeader step={step} />} footer={footer} footerRises={showsCost}>
+      {isLocked && (
+        <Notice tone="accent" icon="lock-closed-outline" title="Read-only until reopened">
+          <Button label="Reopen" kind="outline" compact onPress={() => setStatus(openDraft(), 'draft')} />
+        </Notice>
+      )}
+      <Form handle={handle} readOnly={isLocked}>
+        {children}
+      </Form>
+    </Page>
+  );
+}

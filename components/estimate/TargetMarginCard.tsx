@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { BID_FIELDS, figuresOf, moneyOrDash, perSquareFoot, percentOf, percentOrDash } from '@/domain/estimate/figures';
+import { priceForMargin } from '@/domain/estimate/targetMargin';
+import { showMoney } from '@/domain/numbers';
+import { editDraft } from '@/hooks/editDraft';
+import { useDraft } from '@/hooks/useDraft';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Field } from '../common/Field';
+import { FigureStrip } from '../common/FigureStrip';
+import { Txt } from '../common/Txt';
+import { LiveFigure } from './LiveFigure';
+
+function Suggestion({ target }: { target: string }): ReactElement {
+  const mode = useDraft((estimate) => estimate.bidMode);
+  const price = useDraft((estimate) => priceForMargin(figuresOf(estimate), mode, target).value?.toFixed(2));
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Txt look="amount">{price ? `${showMoney(price)} ${mode === 'flat' ? 'flat' : 'per sq ft'}` : '—'}</Txt>
+      <Button
+        label="Use this price"
+        compact
+        disabled={!price}
+        onPress={() => editDraft({ [BID_FIELDS[mode]]: price })}
+      />
+    </View>
+  );
+}
+
+export function TargetMarginCard(): ReactElement {
+  const [target, setTarget] = useState('');
+  const problem = useDraft((estimate) =>
+    target.trim() ? priceForMargin(figuresOf(estimate), estimate.bidMode, target).problem : undefined,
+  );
+  return (
+    <Card>
+      <Field
+        name="targetMargin"
+        label="Target margin"
+        keypad="decimal"
+        suffix="%"
+        optional
+        value={target}
+        problem={problem}
+        onChange={setTarget}
+      />
+      {target.trim() !== '' && <Suggestion target={target} />}
+      <FigureStrip
+        figures={[
+          { label: 'Break-even', value: <LiveFigure look="label" show={({ cost }) => moneyOrDash(cost)} /> },
+          {
+            label: 'Cost / sq ft',
+            value: <LiveFigure look="label" show={({ cost, area }) => moneyOrDash(perSquareFoot(cost, area))} />,
+          },
+          {
+            label: 'Markup',
+            value: <LiveFigure look="label" show={({ profit, cost }) => percentOrDash(percentOf(profit, cost))} />,
+          },
+        ]}
+      />
+      <Txt look="detail" ink="muted">
+        Margin is profit as a share of the bid. Markup is profit as a share of cost.
+      </Txt>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { showInstant } from '@/domain/dates';
+import { customerLabel, searchArchive } from '@/domain/estimate/archive';
+import type { Estimate } from '@/domain/estimate/schema';
+import { callNumber } from '@/hooks/callNumber';
+import { copyText } from '@/hooks/copyText';
+import { openPreview } from '@/hooks/mailRoutes';
+import { useCatalog } from '@/stores/catalog';
+import { estimates, helpRequests } from '@/stores/records';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { FieldLabel } from '../common/Field';
+import { Notice } from '../common/Notice';
+import { Page } from '../common/Page';
+import { PageHeader } from '../common/PageHeader';
+import { PickRow } from '../common/PickRow';
+import { Row } from '../common/Row';
+import { Shortlist } from '../common/Shortlist';
+
+export function TechHelpScreen(): ReactElement {
+  const phone = useCatalog((feeds) => feeds.support.data?.supportPhone);
+  const archive = estimates.useStore(({ items }) => items);
+  const last = helpRequests.useStore(({ items }) => items[0]);
+  const [jobId, setJobId] = useState<string>();
+  const [cannotCall, setCannotCall] = useState(false);
+  const jobRow = (job: Estimate): ReactElement => (
+    <PickRow
+      key={job.id}
+      icon="location-outline"
+      name={customerLabel(job)}
+      detail={job.jobNumber}
+      isPicked={job.id === jobId}
+      onToggle={() => setJobId(job.id === jobId ? undefined : job.id)}
+    />
+  );
+  return (
+    <Page header={<PageHeader title="Tech Help" />}>
+      <Card>
+        <Row
+          icon="call-outline"
+          title={phone || 'No support number yet'}
+          detail={phone ? 'The supplier’s support line' : 'It comes with the catalog, once you connect.'}
+        />
+        {cannotCall && (
+          <Notice tone="amber" title="This device can’t make calls" detail="Copy the number and dial it on a phone." />
+        )}
+        {phone ? (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Call"
+              icon="call-outline"
+              className="grow"
+              onPress={() => callNumber(phone).then((called) => setCannotCall(!called))}
+            />
+            <Button
+              label="Copy number"
+              kind="secondary"
+              className="grow"
+              onPress={() => copyText(phone, 'Number copied')}
+            />
+          </View>
+        ) : null}
+      </Card>
+      <Card>
+        <Row
+          icon="mail-outline"
+          title="Write to support"
+          detail={last ? `Last request: ${showInstant(last.createdAt)}` : 'Your details are filled in.'}
+        />
+        <Button label="Email" icon="mail-outline" onPress={() => openPreview('techHelp', jobId)} />
+        {archive.length > 0 && <FieldLabel label="Link a job" optional />}
+        <Shortlist
+          items={archive}
+          searchLabel="Search jobs"
+          search={searchArchive}
+          most={4}
+          isKept={({ id }) => id === jobId}
+          draw={jobRow}
+        />
+      </Card>
+    </Page>
+  );
+}

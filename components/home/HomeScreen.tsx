@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { CARD_SHADOW } from '@/constants/tokens';
+import { FEED_NAMES } from '@/domain/catalog/feeds';
+import { showInstant } from '@/domain/dates';
+import { customerLabel, latestDraft } from '@/domain/estimate/archive';
+import { firstUnfinishedStep } from '@/domain/estimate/steps';
+import { initialsOf } from '@/domain/profile';
+import { showCount } from '@/domain/units';
+import { pushStep, startEstimate } from '@/hooks/estimateRoutes';
+import { refreshCatalog, useCatalog } from '@/stores/catalog';
+import { estimates, savedProfile } from '@/stores/records';
+import { useStorageHealth } from '@/stores/storageHealth';
+import { IconButton } from '../common/Button';
+import { CARD_FRAME } from '../common/Card';
+import { GlyphSquare, type GlyphName } from '../common/Glyph';
+import { Notice } from '../common/Notice';
+import { Page } from '../common/Page';
+import { PageHeader } from '../common/PageHeader';
+import { LinkCard } from '../common/Row';
+import { Tap } from '../common/Tap';
+import { Txt } from '../common/Txt';
+
+const TILES: { label: string; icon: GlyphName; open: () => void }[] = [
+  { label: 'New Estimate', icon: 'calculator-outline', open: startEstimate },
+  { label: 'Archive', icon: 'file-tray-full-outline', open: () => router.navigate('/archive') },
+  { label: 'Stocking Order', icon: 'cube-outline', open: () => router.navigate('/stocking') },
+  { label: 'Photo Books', icon: 'images-outline', open: () => router.push('/photos') },
+  { label: 'Training Videos', icon: 'play-circle-outline', open: () => router.push('/videos') },
+  { label: 'Articles', icon: 'book-outline', open: () => router.push('/articles') },
+  { label: 'Tech Help', icon: 'help-buoy-outline', open: () => router.push('/help') },
+  { label: 'Settings', icon: 'settings-outline', open: () => router.navigate('/settings') },
+];
+
+function Warnings(): ReactElement {
+  const isOffline = useCatalog((feeds) => FEED_NAMES.some((name) => feeds[name].reach === 'offline'));
+  const fetchedAt = useCatalog((feeds) => feeds.products.fetchedAt);
+  const unreadable = useStorageHealth((health) => health.unreadable);
+  const causes = Object.values(unreadable);
+  const advice = causes.includes('newer') ? 'A newer version wrote it: update the app.' : 'It is damaged.';
+  return (
+    <>
+      {isOffline && (
+        <Notice
+          tone="amber"
+          icon="cloud-offline-outline"
+          title="Offline – using saved catalog"
+          detail={fetchedAt ? `Updated ${showInstant(fetchedAt)}` : 'Connect once to load products'}
+        />
+      )}
+      {causes.length > 0 && (
+        <Notice
+          tone="amber"
+          title={`${showCount(causes.length, 'saved record')} can’t be opened`}
+          detail={`${advice} The data is kept as it is.`}
+        />
+      )}
+    </>
+  );
+}
+
+function ContinueDraft(): ReactElement | null {
+  const draft = estimates.useStore(({ items }) => latestDraft(items));
+  if (!draft) return null;
+  const resume = (): void => pushStep({ id: draft.id, step: firstUnfinishedStep(draft, estimates.all()) ?? 'pricing' });
+  return (
+    <LinkCard
+      icon="create-outline"
+      tone="amber"
+      title="Continue draft"
+      detail={`${customerLabel(draft)} · ${draft.jobNumber}`}
+      onPress={resume}
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const company = savedProfile.useStore(({ value }) => value?.companyName) ?? 'Overlay Estimator';
+  const [isRefreshing, setRefreshing] = useState(false);
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await refreshCatalog();
+    setRefreshing(false);
+  }
+  const monogram = (
+    <View className="min-h-11.5 min-w-11.5 items-center justify-center rounded-15 bg-accent">
+      <Txt look="heading" ink="card">
+        {initialsOf(company)}
+      </Txt>
+    </View>
+  );
+  const refreshButton = <IconButton label="Refresh catalog" icon="refresh" disabled={isRefreshing} onPress={refresh} />;
+  return (
+    <Page
+      header={
+        <PageHeader
+          topLevel
+          title={company}
+          subtitle="Decorative concrete overlays"
+          leading={monogram}
+          trailing={refreshButton}
+        />
+      }
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+    >
+      <Warnings />
+      <View className="flex-row flex-wrap gap-3">
+        {TILES.map(({ label, icon, open }, index) => (
+          <Tap
+            key={label}
+            aria-label={label}
+            onPress={open}
+            style={CARD_SHADOW}
+            className={`grow basis-2/5 gap-3 p-4 ${index === 0 ? 'rounded-16 border border-accent bg-accent' : CARD_FRAME}`}
+          >
+            <GlyphSquare name={icon} />
+            <Txt look="option" ink={index === 0 ? 'card' : 'title'}>
+              {label}
+            </Txt>
+          </Tap>
+        ))}
+      </View>
+      <ContinueDraft />
+    </Page>
+  );
+}

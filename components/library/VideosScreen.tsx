@@ -1,0 +1,34 @@
+import { useEffect, type ReactElement } from 'react';
+import { showDuration } from '@/domain/catalog/duration';
+import { VIDEO_BOOKS, type MediaItem } from '@/domain/catalog/schemas';
+import { playVideo } from '@/hooks/libraryLinks';
+import { refreshFeed, useCatalog } from '@/stores/catalog';
+import { PageFrame } from '../common/Page';
+import { PageList } from '../common/PageList';
+import { LinkCard } from '../common/Row';
+import { Txt } from '../common/Txt';
+import { FeedGap } from './FeedGap';
+import { useShelf } from './useShelf';
+
+function videoCard({ title, caption, durationSeconds, videoUrl }: MediaItem): ReactElement {
+  return (
+    <LinkCard icon="play" title={title} detail={caption} onPress={() => playVideo(videoUrl)}>
+      {durationSeconds ? (
+        <Txt look="tag" ink="slate">
+          {showDuration(durationSeconds)}
+        </Txt>
+      ) : null}
+    </LinkCard>
+  );
+}
+
+export function VideosScreen(): ReactElement {
+  const { header, items } = useShelf('Training Videos', VIDEO_BOOKS);
+  const isOnline = useCatalog((feeds) => feeds.media.reach === 'online');
+  useEffect(() => void refreshFeed('media'), []);
+  return (
+    <PageFrame header={header}>
+      <PageList items={isOnline ? items : []} draw={videoCard} whenEmpty={<FeedGap feed="media" />} />
+    </PageFrame>
+  );
+}

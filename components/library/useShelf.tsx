@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { BOOK_LABELS, type MediaItem } from '@/domain/catalog/schemas';
+import { useCatalog } from '@/stores/catalog';
+import { Segments } from '../common/Choices';
+import { PageHeader } from '../common/PageHeader';
+
+/** One of several books of media: its items in order, and the header that switches between them. */
+export function useShelf<Book extends MediaItem['book']>(
+  title: string,
+  books: readonly [Book, ...Book[]],
+): { header: ReactElement; items: MediaItem[] } {
+  const [book, setBook] = useState(books[0]);
+  const media = useCatalog((feeds) => feeds.media.data) ?? [];
+  const header = (
+    <PageHeader title={title}>
+      <Segments
+        tabs
+        label={title}
+        choices={books.map((value) => ({ value, label: BOOK_LABELS[value] }))}
+        value={book}
+        onChange={setBook}
+      />
+    </PageHeader>
+  );
+  return { header, items: media.filter((item) => item.book === book).sort((a, b) => a.sort - b.sort) };
+}

@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
+import { customerEstimateDocument } from '@/domain/documents/customerEstimate';
+import { customerOfferOf } from '@/domain/documents/customerOffer';
+import { confirm } from '@/hooks/confirm';
+import { estimates, onShow, savedProfile } from '@/stores/records';
+import { Button } from '../common/Button';
+import { Page } from '../common/Page';
+import { PageHeader } from '../common/PageHeader';
+import { Vacant } from '../common/Vacant';
+import { DocumentView } from './DocumentView';
+
+async function askToLeave(): Promise<void> {
+  const agreed = await confirm({
+    title: 'Leave the customer view?',
+    message: 'The next screen is for the contractor only.',
+    yes: 'Leave',
+    no: 'Stay',
+  });
+  if (agreed) await onShow.clear();
+}
+
+export function CustomerView(): ReactElement {
+  const id = onShow.useStore(({ value }) => value);
+  const estimate = estimates.useStore(({ items }) => items.find((item) => item.id === id));
+  const profile = savedProfile.useStore(({ value }) => value);
+  const [now] = useState(() => new Date());
+  useEffect(() => {
+    const swallowBack = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => swallowBack.remove();
+  }, []);
+  const offer = estimate && customerOfferOf(estimate, now);
+  const exit = (
+    <Button
+      label="Exit"
+      spoken="Exit customer view"
+      kind="plain"
+      compact
+      icon="lock-closed-outline"
+      onPress={askToLeave}
+    />
+  );
+  return (
+    <Page header={<PageHeader topLevel title="Your estimate" trailing={exit} />}>
+      {offer && profile ? (
+        <DocumentView document={customerEstimateDocument(offer, profile)} />
+      ) : (
+        <Vacant
+          icon="document-outline"
+          title="Not ready to show"
+          detail="Exit, then finish the estimate and your profile."
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { showInstant } from '@/domain/dates';
+import { orderTitle, type Order } from '@/domain/order';
+import { foldForSearch, matcherFor } from '@/domain/text';
+import { openPreview } from '@/hooks/mailRoutes';
+import { changeStockingOrder, unsentStockingOrder } from '@/stores/orderBook';
+import { orders } from '@/stores/records';
+import { GroupLabel } from '../common/Card';
+import { PageHeader } from '../common/PageHeader';
+import { LinkCard } from '../common/Row';
+import { Shortlist } from '../common/Shortlist';
+import { OrderEditor } from './OrderEditor';
+
+function ordersMatching(sent: Order[], query: string): Order[] {
+  const matches = matcherFor(query);
+  return sent.filter((order) =>
+    matches(
+      foldForSearch(
+        `${orderTitle(order)} ${order.job?.customerName ?? ''} ${order.lines.map(({ name }) => name).join(' ')}`,
+      ),
+    ),
+  );
+}
+
+function sentOrderCard(order: Order): ReactElement {
+  const detail = [order.sent && showInstant(order.sent.at), order.sent?.to].filter(Boolean).join(' · ');
+  return (
+    <LinkCard
+      key={order.id}
+      icon="cart-outline"
+      title={orderTitle(order)}
+      detail={detail}
+      onPress={() => openPreview('order', order.id)}
+    />
+  );
+}
+
+export function StockingScreen(): ReactElement {
+  const all = orders.useStore(({ items }) => items);
+  const sent = all.filter((order) => order.sent);
+  return (
+    <OrderEditor
+      header={<PageHeader topLevel title="Stocking Order" subtitle="A request that the supplier confirms by phone" />}
+      order={unsentStockingOrder(all)}
+      onChange={changeStockingOrder}
+    >
+      {sent.length > 0 && <GroupLabel>Sent orders</GroupLabel>}
+      <Shortlist items={sent} searchLabel="Search sent orders" search={ordersMatching} most={20} draw={sentOrderCard} />
+    </OrderEditor>
+  );
+}
