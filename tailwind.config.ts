@@ -16,17 +16,23 @@ export default {
   darkMode: 'class',
   theme: {
     colors: { ...palette, transparent: 'transparent' },
-    spacing: { px: '1px', ...table(
-      Array.from({ length: 65 }, (_, halves) => halves / 2),
-      (step: number) => `${step * 4}px`,
-    ) },
+    spacing: {
+      px: '1px',
+      ...table(
+        Array.from({ length: 65 }, (_, halves) => halves / 2),
+        (step: number) => `${step * 4}px`,
+      ),
+    },
     borderRadius: { ...table([4, 8, 10, 12, 14, 15, 16, 20, 24, 28], (radius) => `${radius}px`), full: '999px' },
     fontSize: table(Object.keys(TYPE_SIZES), (size: keyof typeof TYPE_SIZES) => [
       `${size / 16}rem`,
       `${TYPE_SIZES[size] / 16}rem`,
     ]),
     extend: {
-      fontFamily: table(Object.keys(WEIGHTS), (weight: keyof typeof WEIGHTS) => [`Inter-${WEIGHTS[weight]}`, 'sans-serif']),
+      fontFamily: table(Object.keys(WEIGHTS), (weight: keyof typeof WEIGHTS) => [
+        `Inter-${WEIGHTS[weight]}`,
+        'sans-serif',
+      ]),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },
   },

@@ -92,7 +92,10 @@ export function readNumber(typed: string, rule: NumberRule): Reading<Big> {
   if (trimmed.length > LONGEST_NUMBER) return refused('Too long to be a number');
 
   // Folding turns full-width digits and no-break spaces into plain ones. It would also turn "20²" into 202.
-  const text = trimmed.replace(/(\d)(?=[²³¹])/g, '$1^').normalize('NFKC').toLowerCase();
+  const text = trimmed
+    .replace(/(\d)(?=[²³¹])/g, '$1^')
+    .normalize('NFKC')
+    .toLowerCase();
   const bare = (rule.unit ? text.replace(UNIT_MARKS[rule.unit], '') : text).trim();
   if (/^[-−–]\s*\$?[.,]?\d/.test(bare)) return outOfRange(rule);
   if (DOT_OR_THOUSANDS.test(bare)) {

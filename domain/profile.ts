@@ -51,7 +51,10 @@ export function readProfile(form: ProfileForm): { tidied: ProfileForm; problems:
     email: readEmail(form.email, { missing: 'Enter your email address' }),
     address: readText(form.address, { missing: 'Enter your business address' }),
     license: readText(form.license),
-    disclaimer: readText(form.disclaimer, { missing: 'Enter the disclaimer for your estimates', limit: LONG_TEXT_LIMIT }),
+    disclaimer: readText(form.disclaimer, {
+      missing: 'Enter the disclaimer for your estimates',
+      limit: LONG_TEXT_LIMIT,
+    }),
     validDays: readNumber(form.validDays, NUMBER_RULES.validDays),
     distributorEmail: readEmail(form.distributorEmail),
   });

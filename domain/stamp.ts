@@ -6,7 +6,11 @@ export type Stamp = { id: string; now: Date };
 export const instantSchema = z.iso.datetime();
 
 /** What every stored record of a list has. A restore keeps the copy that was updated last. */
-export const recordFields = { id: z.string().check(z.minLength(1)), createdAt: instantSchema, updatedAt: instantSchema };
+export const recordFields = {
+  id: z.string().check(z.minLength(1)),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+};
 
 export type StoredRecord = { id: string; createdAt: string; updatedAt: string };
 

@@ -14,12 +14,14 @@ export function readText(typed: string, { missing, limit = LINE_LIMIT }: TextRul
   const text = typed.trim();
   if (text === '' && missing) return refused(missing);
   const length = text.length > limit ? [...text].length : text.length;
-  if (length > limit) return refused(`Too long: ${showNumber(length)} characters, and the limit is ${showNumber(limit)}`);
+  if (length > limit)
+    return refused(`Too long: ${showNumber(length)} characters, and the limit is ${showNumber(limit)}`);
   return accepted(text);
 }
 
 // Leaves out ?, %, comma and semicolon, with which a mail app could read more headers or recipients.
-const ONE_ADDRESS = /^[\w!#$&'*+/=^`{|}~-]+(\.[\w!#$&'*+/=^`{|}~-]+)*@([a-z\d]([a-z\d-]*[a-z\d])?\.)+[a-z][a-z\d-]*[a-z\d]$/i;
+const ONE_ADDRESS =
+  /^[\w!#$&'*+/=^`{|}~-]+(\.[\w!#$&'*+/=^`{|}~-]+)*@([a-z\d]([a-z\d-]*[a-z\d])?\.)+[a-z][a-z\d-]*[a-z\d]$/i;
 
 /** One email address. Also takes the "Jo Lee <jo@example.com>" form that contact lists paste. */
 export function readEmail(typed: string, rule: TextRule = {}): Reading<string> {
@@ -35,7 +37,12 @@ const NOTE = /\([a-z\s]+\)$/i;
 
 /** The digits to dial: a leading + stays, letters become keypad digits, and an extension is left out. */
 export function dialDigits(phone: string): string {
-  const number = phone.normalize('NFKC').trim().replace(NOTE, '').replace(EXTENSION, '').replace(/^[^\d+]+/, '');
+  const number = phone
+    .normalize('NFKC')
+    .trim()
+    .replace(NOTE, '')
+    .replace(EXTENSION, '')
+    .replace(/^[^\d+]+/, '');
   const digits = number
     .replace(/[a-z]/gi, (letter) => KEYPAD_DIGITS.charAt(letter.toLowerCase().charCodeAt(0) - 97))
     .replace(/\D/g, '');

@@ -83,7 +83,10 @@ export function createCollection<T extends StoredRecord>(
           stored.push(record);
         }
       } finally {
-        replace(stored, stored.map(({ id }) => id));
+        replace(
+          stored,
+          stored.map(({ id }) => id),
+        );
       }
     },
     remove: async (id) => {

@@ -10,8 +10,8 @@ const KEYPADS = {
   text: { autoCapitalize: 'sentences' },
   name: { autoCapitalize: 'words', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
-  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
-  whole: { inputMode: 'numeric', selectTextOnFocus: true },
+  decimal: { inputMode: 'decimal' },
+  whole: { inputMode: 'numeric' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   long: {

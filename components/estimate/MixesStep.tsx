@@ -16,7 +16,6 @@ import { GroupLabel } from '../common/Card';
 import { FoldCard } from '../common/FoldCard';
 import { useForm } from '../common/Form';
 import { Notice } from '../common/Notice';
-import { Overlay } from '../common/Overlay';
 import { LinkCard } from '../common/Row';
 import { PlaceholderCards } from '../common/Vacant';
 import { CustomProductSheet } from './CustomProductSheet';

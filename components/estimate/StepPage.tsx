@@ -12,7 +12,7 @@ import { Button, IconButton } from '../common/Button';
 import { Form, type FormHandle } from '../common/Form';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
-import { PageHeader, goBack } from '../common/PageHeader';
+import { PageHeader } from '../common/PageHeader';
 import { Pill } from '../common/Pill';
 import { StepTrail } from '../common/StepTrail';
 import { CostStrip } from './LiveFigure';

@@ -1,10 +1,14 @@
 import escape from 'lodash/escape';
 import type { Block, MailDocument, Party } from './model';
 
-export type Inks = Record<'navy' | 'card' | 'tint' | 'wash' | 'inset' | 'rule' | 'edge' | 'title' | 'body' | 'slate' | 'deep', string>;
+export type Inks = Record<
+  'navy' | 'card' | 'tint' | 'wash' | 'inset' | 'rule' | 'edge' | 'title' | 'body' | 'slate' | 'deep',
+  string
+>;
 
 // Mail apps drop style sheets and remote files, so the layout is tables and every style is inline.
-const LAYOUT = 'role="presentation" width="100%" cellpadding="0" cellspacing="0" style="border-collapse:collapse;table-layout:fixed"';
+const LAYOUT =
+  'role="presentation" width="100%" cellpadding="0" cellspacing="0" style="border-collapse:collapse;table-layout:fixed"';
 const WHOLE = 'page-break-inside:avoid';
 const PAGE_CSS = '@page{size:letter;margin:0.5in}html{-webkit-print-color-adjust:exact;print-color-adjust:exact}';
 
@@ -44,7 +48,10 @@ function blockHtml(block: Block, ink: Inks): string {
       return `<div style="${WHOLE}"><table ${LAYOUT}>${rows.join('')}</table></div>`;
     }
     case 'prose': {
-      const box = block.look === 'callout' ? `padding:10px 12px;border-radius:8px;background:${ink.wash};${WHOLE}` : 'padding:0 12px';
+      const box =
+        block.look === 'callout'
+          ? `padding:10px 12px;border-radius:8px;background:${ink.wash};${WHOLE}`
+          : 'padding:0 12px';
       const print = block.look === 'finePrint' ? `font-size:11px;color:${ink.slate}` : '';
       return `<div style="margin-top:14px;${box}"><h2 style="margin:0 0 2px;page-break-after:avoid;${caps(block.look === 'callout' ? ink.deep : ink.slate)}">${escape(block.heading)}</h2><div style="${print}">${escape(block.text).replace(/\r\n?|\n/g, '<br>')}</div></div>`;
     }

@@ -26,14 +26,18 @@ export function lastWithCrew(archive: Estimate[]): Estimate | undefined {
   return archive.find((estimate) => readLabor(estimate, 'hourlyRate').value);
 }
 
-export function lastJobLike({ id, jobType }: Pick<Estimate, 'id' | 'jobType'>, archive: Estimate[]): Estimate | undefined {
+export function lastJobLike(
+  { id, jobType }: Pick<Estimate, 'id' | 'jobType'>,
+  archive: Estimate[],
+): Estimate | undefined {
   return archive.find((other) => other.id !== id && other.jobType === jobType && other.lines.length > 0);
 }
 
 /** The draft that was worked on last. */
 export function latestDraft(archive: Estimate[]): Estimate | undefined {
   return archive.reduce<Estimate | undefined>(
-    (latest, estimate) => (estimate.status === 'draft' && estimate.updatedAt > (latest?.updatedAt ?? '') ? estimate : latest),
+    (latest, estimate) =>
+      estimate.status === 'draft' && estimate.updatedAt > (latest?.updatedAt ?? '') ? estimate : latest,
     undefined,
   );
 }

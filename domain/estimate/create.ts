@@ -4,7 +4,12 @@ import type { Estimate } from './schema';
 
 type Start = Stamp & { jobNumber: string };
 
-function newDraft(start: Start): Pick<Estimate, 'id' | 'createdAt' | 'updatedAt' | 'day' | 'jobNumber' | 'jobNumberText' | 'status' | 'issuedOn' | 'emails'> {
+function newDraft(
+  start: Start,
+): Pick<
+  Estimate,
+  'id' | 'createdAt' | 'updatedAt' | 'day' | 'jobNumber' | 'jobNumberText' | 'status' | 'issuedOn' | 'emails'
+> {
   const { jobNumber, now } = start;
   return {
     ...newRecord(start),
@@ -42,7 +47,7 @@ export function newEstimate(start: Start, validDays: string, last?: Estimate): E
     depositMode: 'percent',
     deposit: '',
     validDays,
-    };
+  };
 }
 
 export function duplicateOf(original: Estimate, start: Start): Estimate {

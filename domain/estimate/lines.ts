@@ -12,10 +12,13 @@ function usualBasis({ category, unit, coverageSqFtPerUnit }: Offered): Line['bas
 /** Adds the product's line, in the order that the work is laid. A job has one scratch coat at most. */
 export function linesWith(lines: Line[], product: Offered): Line[] {
   const kept = lines.filter(
-    (line) => line.product.id !== product.id && !(product.category === 'scratch' && line.product.category === 'scratch'),
+    (line) =>
+      line.product.id !== product.id && !(product.category === 'scratch' && line.product.category === 'scratch'),
   );
   const added: Line = { product, basis: usualBasis(product), coats: 1, quantity: '1', unitPrice: null, coverage: null };
-  return PRODUCT_CATEGORIES.flatMap((category) => [...kept, added].filter((line) => line.product.category === category));
+  return PRODUCT_CATEGORIES.flatMap((category) =>
+    [...kept, added].filter((line) => line.product.category === category),
+  );
 }
 
 export function linesWithout(lines: Line[], productId: string): Line[] {

@@ -41,7 +41,10 @@ export const SHAPE_RULES: Record<Shape, ShapeRule> = {
       { name: 'tread', label: 'Tread', parts: ['Inches'] },
       { name: 'riser', label: 'Riser', parts: ['Inches'] },
     ],
-    squareInches: (size) => size('step').times(size('width')).times(size('tread').plus(size('riser'))),
+    squareInches: (size) =>
+      size('step')
+        .times(size('width'))
+        .times(size('tread').plus(size('riser'))),
   },
 };
 
@@ -61,7 +64,13 @@ export function measureSection(section: MeasuredSection): { area?: Big; problems
     if (sumOf(values).eq(0)) problems[name + parts[0]] = `Enter the ${label.toLowerCase()}`;
   }
   if (firstProblem(problems)) return { problems };
-  return { problems, area: toHundredth(squareInches((name) => sizes.get(name)!), SQUARE_INCHES_IN_A_SQUARE_FOOT) };
+  return {
+    problems,
+    area: toHundredth(
+      squareInches((name) => sizes.get(name)!),
+      SQUARE_INCHES_IN_A_SQUARE_FOOT,
+    ),
+  };
 }
 
 /** The area that the sections leave. Null while one of them is unfinished. */

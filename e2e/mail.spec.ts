@@ -1,0 +1,66 @@
+import { execFileSync } from 'node:child_process';
+import { expect } from '@playwright/test';
+import { test } from './support/app';
+
+const AWKWARD = "O'Neil & Sons <Lot #4> 50%?";
+
+test('the estimate goes out with the last price typed, no costs, and becomes sent', async ({ app, page }) => {
+  await app.priceJob({ 'Customer name': AWKWARD });
+  await app.fill({ 'Price per sq ft': '7.00' });
+  await app.tap('Email Estimate');
+  const { to, subject, body } = await app.openMail();
+  expect(to).toBe('john@example.com');
+  expect(subject).toContain(AWKWARD);
+  for (const part of [AWKWARD, '$3,500.00', 'Stonecraft Overlays', 'OH-48213', 'change order'])
+    expect(body).toContain(part);
+  expect(body).not.toMatch(/880|1,440|2,320|profit|margin/i);
+  await app.sees('Marked as sent');
+  await page.goBack();
+  await app.sees(/^Sent$/);
+  await app.fill({ 'Price per sq ft': '8' });
+  await app.sees('Edit a sent estimate?');
+  await app.control('Cancel').press('Enter');
+  await app.figures({ bid: '$3,500.00' });
+});
+
+test('a product order lists the job and quantities, and says nothing is charged', async ({ app }) => {
+  await app.priceJob({ 'Job number': '12/B' });
+  await app.tap('Create Product Order');
+  await app.fill({ 'Quantity of Overlay Mix A': '0' });
+  await app.tap('Preview order');
+  await app.sees('The order is empty');
+  await app.fill({ 'Quantity of Overlay Mix A': '24' });
+  await app.tap('Preview order');
+  const { to, body } = await app.openMail();
+  expect(to).toBe('orders@example.com');
+  for (const part of ['12/B', '24 bags', 'ov-101', 'Nothing is charged automatically']) expect(body).toContain(part);
+  expect(body).not.toMatch(/\$|john@/);
+});
+
+test('the PDF holds only the document: one page as a rule, more for long terms', async ({ app, page, context }) => {
+  async function printed() {
+    await app.tap('Share PDF');
+    const paper = await context.newPage();
+    await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
+    const input = await paper.pdf({ preferCSSPageSize: true, path: test.info().outputPath(`${app.taps}.pdf`) });
+    await paper.close();
+    return execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' });
+  }
+  await app.priceJob({ 'Customer name': AWKWARD, 'Square footage': '100.5', 'Job number': '12/B' }, '8.35');
+  await app.fill({ 'Price per sq ft': '18.35' });
+  await app.tap('Email Estimate');
+  const download = page.waitForEvent('download');
+  await app.tap('Share HTML');
+  expect((await download).suggestedFilename()).toBe('Estimate-12-B.html');
+  const short = await printed();
+  expect(short.match(/\f/g)).toHaveLength(1);
+  for (const part of [AWKWARD, '$1,844.18', '12/B']) expect(short).toContain(part);
+  await app.tap('Back');
+  await app.tap(/^Scope and terms/);
+  await app.fill({ 'Notes for the customer': `${'Long terms. '.repeat(500)}Lastword` });
+  await app.tap('Email Estimate');
+  const long = await printed();
+  expect(long.match(/\f/g).length).toBeGreaterThan(1);
+  expect(long).toContain('Lastword');
+  expect(long.match(/1,844\.18/g)).toHaveLength(1);
+});

@@ -1,0 +1,84 @@
+import { test as base, expect } from '@playwright/test';
+import { startServer } from './server';
+
+export const test = base.extend({
+  server: async ({}, use) => {
+    const server = await startServer({ command: [process.execPath, 'dist/cli.mjs'] });
+    await use(server);
+    await server.stop();
+  },
+  app: async ({ page, server }, use) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    const app = contractorAt(page);
+    await page.goto(server.url);
+    await app.saveProfile();
+    await use(app);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** What a contractor does, by the names on the screen. */
+export function contractorAt(page) {
+  const app = {
+    taps: 0,
+    control: (name, role = 'button') => page.getByRole(role, { name, exact: typeof name === 'string' }),
+    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    sees: (text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+    async tap(name, role) {
+      app.taps += 1;
+      await app.control(name, role).last().click();
+    },
+    async fill(values) {
+      for (const [name, text] of Object.entries(values)) await app.field(name).last().fill(text);
+    },
+    pick: (product) => app.tap(new RegExp(`^${product},`), 'checkbox'),
+    async figures(wanted) {
+      for (const [name, text] of Object.entries(wanted))
+        await expect(page.getByTestId(`figure-${name}`)).toHaveText(text);
+    },
+    async saveProfile() {
+      await app.fill({
+        'Company name': 'Stonecraft Overlays',
+        'Contact name': 'Sam Rivera',
+        Phone: '(555) 555-0117',
+        Email: 'sam@example.com',
+        Address: '40 Quarry Rd, Dayton, OH',
+        'License number': 'OH-48213',
+      });
+      await app.tap('Save profile');
+      await expect(app.control('Photo Books')).toBeVisible();
+    },
+    async startJob(values = {}, type) {
+      await app.tap('New Estimate');
+      await app.fill({
+        'Customer name': 'John Smith',
+        'Job address': '12 Elm St',
+        'Customer email': 'john@example.com',
+        'Square footage': '500',
+        ...values,
+      });
+      if (type) await app.tap(type, 'radio');
+    },
+    async laborAndRate(rate) {
+      await app.tap('Next: Labor');
+      await app.fill({ 'Crew size': '3', 'Hours per day': '8', Days: '2', 'Hourly rate': '30' });
+      await app.tap('Next: Pricing');
+      await app.fill({ 'Price per sq ft': rate });
+    },
+    async priceJob(values, rate = '6.00') {
+      await app.startJob(values);
+      await app.tap('Next: Mixes');
+      await app.pick('Overlay Mix A');
+      await app.tap('2 coats', 'radio');
+      await app.laborAndRate(rate);
+    },
+    async openMail() {
+      const request = page.waitForEvent('request', (sent) => sent.url().startsWith('mailto:'));
+      await app.tap('Open in mail app');
+      const link = new URL((await request).url());
+      return { to: link.pathname, subject: link.searchParams.get('subject'), body: link.searchParams.get('body') };
+    },
+  };
+  return app;
+}
