@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Alert } from 'react-native';
+import { useOtherScreens } from '@/components/shell/later';
+import * as screens from '@/components/shell/otherScreens';
+import { seal } from '@/services/storage/envelope';
+import { useDraftStore } from '@/stores/draft';
+import { estimates, numberLedger, orders, savedProfile, typedProfile, useLoadState } from '@/stores/records';
+
+/** Lets pending timers and storage calls finish, on the fake clock. */
+export function settle(): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+/** Starts the app at an address, on a device that holds these records by storage key. */
+export async function openApp(initialUrl: string, records: Record<string, unknown> = {}): Promise<void> {
+  for (const { useStore } of [estimates, orders]) useStore.setState({ items: [] });
+  for (const { useStore } of [numberLedger, savedProfile, typedProfile]) useStore.setState({}, true);
+  useDraftStore.setState({ estimate: undefined });
+  useLoadState.setState(useLoadState.getInitialState());
+  // Jest cannot run the import() that brings these.
+  useOtherScreens.setState({ screens });
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(records).map(([key, value]) => [key, seal(value)]));
+  renderRouter('./app', { initialUrl });
+  await settle();
+  await settle();
+}
+
+export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { timestamp: Date.now(), pageX: 0, pageY: 0 } });
+  await settle();
+}
+
+export async function fill(fields: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(fields)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settle();
+  }
+}
+
+const alert = jest.spyOn(Alert, 'alert').mockImplementation();
+
+/** Presses a button of the phone's own alert, which must be showing. */
+export async function answerAlert(label: string): Promise<void> {
+  const button = alert.mock.lastCall?.[2]?.find(({ text }) => text === label);
+  expect(button).toBeDefined();
+  alert.mockClear();
+  await act(async () => button?.onPress?.());
+  await settle();
+}
