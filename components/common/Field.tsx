@@ -30,7 +30,7 @@ const MOST_KEPT = { oneLine: 2000, long: 50_000 };
 export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
 /** A sheet needs its own input to keep clear of the keyboard. */
-export const InputContext = createContext<InputComponent>(TextInput);
+export const InputContext = createContext<{ Input: InputComponent }>({ Input: TextInput });
 
 export type FieldProps = {
   name: string;
@@ -55,7 +55,7 @@ export type FieldProps = {
 
 export function Field(props: FieldProps): ReactElement {
   const { name, label, value, onChange, keypad = 'text', prefix, suffix, hint, onReturn, className = '' } = props;
-  const Input = use(InputContext);
+  const host = use(InputContext);
   const input = useRef<TextInput>(null);
   const focus = useCallback(() => input.current?.focus(), []);
   const moveOn = useFormStop(name, focus, true);
@@ -94,7 +94,7 @@ export function Field(props: FieldProps): ReactElement {
               {prefix}
             </Txt>
           )}
-          <Input
+          <host.Input
             ref={input}
             aria-label={label}
             value={value}

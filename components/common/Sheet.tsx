@@ -23,6 +23,7 @@ type Props = {
 
 const SLIDE = { duration: 180 };
 const TALL = ['94%'];
+const INPUT_HOST = { Input: SheetInput };
 
 function Handle(): ReactElement {
   return (
@@ -88,7 +89,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
         accessibilityRole="none"
         accessibilityLabel={null}
       >
-        <InputContext value={SheetInput}>
+        <InputContext value={INPUT_HOST}>
           <View className="flex-1 bg-card">
             {tall && heading}
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { startServer } from './server';
 
 export const test = base.extend({
-  server: async ({}, use) => {
+  server: async ({ browserName: _ }, use) => {
     const server = await startServer({ command: [process.execPath, 'dist/cli.mjs'] });
     await use(server);
     await server.stop();
