@@ -15,7 +15,8 @@ export default {
   presets: [nativewind],
   darkMode: 'class',
   theme: {
-    colors: { ...palette, transparent: 'transparent' },
+    // Tailwind's reset paints placeholders with gray 400, whose default is too pale to read.
+    colors: { ...palette, transparent: 'transparent', gray: { 400: palette.slate } },
     spacing: {
       px: '1px',
       ...table(

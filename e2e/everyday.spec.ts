@@ -94,3 +94,15 @@ test('a backup restores on a fresh install, and a foreign file is refused', asyn
   await other.figures({ profit: '$680.00' });
   await fresh.close();
 });
+
+test('a photo opens full screen, and a video opens from our server', async ({ app, page, context, server }) => {
+  await app.tap('Photo Books');
+  await app.tap('Fieldstone');
+  await expect(page.getByText('2 of 4')).toBeInViewport();
+  await app.tap('Close');
+  await app.tap('Back');
+  await app.tap('Training Videos');
+  const request = context.waitForEvent('request', (sent) => sent.url().endsWith('.mp4'));
+  await app.tap(/\d:\d\d/);
+  expect((await request).url()).toContain(`${server.url}/media/`);
+});

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { expect } from '@playwright/test';
-import { test } from './support/app';
+import { contractorAt, test } from './support/app';
 
 const AWKWARD = "O'Neil & Sons <Lot #4> 50%?";
 
@@ -47,20 +47,49 @@ test('the PDF holds only the document: one page as a rule, more for long terms',
     return execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' });
   }
   await app.priceJob({ 'Customer name': AWKWARD, 'Square footage': '100.5', 'Job number': '12/B' }, '8.35');
-  await app.fill({ 'Price per sq ft': '18.35' });
+  await app.figures({ bid: '$839.18' });
   await app.tap('Email Estimate');
+  await app.tap('Email anyway');
   const download = page.waitForEvent('download');
   await app.tap('Share HTML');
   expect((await download).suggestedFilename()).toBe('Estimate-12-B.html');
   const short = await printed();
   expect(short.match(/\f/g)).toHaveLength(1);
-  for (const part of [AWKWARD, '$1,844.18', '12/B']) expect(short).toContain(part);
+  for (const part of [AWKWARD, '$839.18', '12/B']) expect(short).toContain(part);
   await app.tap('Back');
   await app.tap(/^Scope and terms/);
   await app.fill({ 'Notes for the customer': `${'Long terms. '.repeat(500)}Lastword` });
   await app.tap('Email Estimate');
+  await app.tap('Email anyway');
   const long = await printed();
   expect(long.match(/\f/g).length).toBeGreaterThan(1);
   expect(long).toContain('Lastword');
-  expect(long.match(/1,844\.18/g)).toHaveLength(1);
+  expect(long.match(/839\.18/g)).toHaveLength(1);
+  await app.tap('Back');
+  await app.tap('Email Material List');
+  expect(await printed()).toContain('5 bags');
+  await app.tap('Back');
+  await app.tap('Create Product Order');
+  await app.tap('Preview order');
+  expect(await printed()).toContain('Nothing is charged automatically');
+});
+
+test('with no profile, the preview leads to the profile and back', async ({ page, server }) => {
+  const app = contractorAt(page);
+  await page.goto(server.url);
+  await app.tap('Later');
+  await app.priceJob();
+  await app.tap('Email Estimate');
+  await app.tap('Finish profile');
+  await app.saveProfile();
+  await expect(app.field('To')).toHaveValue('john@example.com');
+});
+
+test('an approved estimate is read-only until reopened', async ({ app }) => {
+  await app.priceJob();
+  await app.tap('Mark approved');
+  await expect(app.field('Price per sq ft')).not.toBeEditable();
+  await app.tap('Reopen');
+  await app.fill({ 'Price per sq ft': '7' });
+  await app.figures({ bid: '$3,500.00' });
 });

@@ -32,7 +32,7 @@ export function ArchiveScreen(): ReactElement {
   }
   const header = (
     <PageHeader topLevel title="Archive" subtitle={showCount(archive.length, 'estimate')}>
-      <SearchBox label="Search estimates" placeholder="Customer, address or job number" value={typed} onChange={type} />
+      <SearchBox label="Search estimates" placeholder="Name, address or job no." value={typed} onChange={type} />
       <Chips label="Status" choices={FILTERS} value={status} onChange={setFilter} />
     </PageHeader>
   );

@@ -52,7 +52,7 @@ export function Segments<Value>({
 
 export function Chips<Value>({ label, choices, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1">
       {choices.map((choice) => {
         const isOn = choice.value === value;
         return (
@@ -65,7 +65,7 @@ export function Chips<Value>({ label, choices, value, onChange }: Props<Value>):
             className="min-h-11 min-w-11 justify-center"
           >
             <View
-              className={`items-center rounded-20 border px-2.5 py-2 ${isOn ? 'border-accent bg-accent' : 'border-rule bg-card'}`}
+              className={`items-center rounded-20 border px-2 py-2 ${isOn ? 'border-accent bg-accent' : 'border-rule bg-card'}`}
             >
               <Txt look="tag" ink={isOn ? 'card' : 'slate'}>
                 {choice.label}

@@ -101,7 +101,7 @@ export function Field(props: FieldProps): ReactElement {
             onChangeText={change}
             readOnly={isReadOnly}
             placeholder={props.placeholder}
-            placeholderTextColor={palette.muted}
+            placeholderTextColor={palette.slate}
             autoComplete="off"
             returnKeyType="next"
             submitBehavior="submit"

@@ -13,7 +13,7 @@ export function SearchBox({ label, placeholder = label, value, onChange }: Props
       <TextInput
         aria-label={label}
         placeholder={placeholder}
-        placeholderTextColor={palette.muted}
+        placeholderTextColor={palette.slate}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"

@@ -38,7 +38,7 @@ function MarginRing(): ReactElement {
   const arc = (Math.min(Math.abs(margin), 100) / 100) * AROUND;
   return (
     <View className="items-center gap-1">
-      <View className="h-24 w-24 items-center justify-center">
+      <View className="h-24 w-24 items-center justify-center web:[contain:size_layout]">
         <View className="absolute inset-0" aria-hidden>
           <Svg width={96} height={96}>
             <Circle cx={48} cy={48} r={RADIUS} fill="none" stroke={palette.rule} strokeWidth={8} />
@@ -74,6 +74,20 @@ function MarginRing(): ReactElement {
 function SplitPart({ name, fill }: { name: (typeof SPLIT)[number][0]; fill: string }): ReactElement {
   const amount = useDraft((estimate) => figuresOf(estimate)[name]?.toNumber() ?? 0);
   return <View className={fill} style={{ flexGrow: Math.max(amount, 0) }} />;
+}
+
+/** Set smaller from five digits on, so that the ring keeps its place beside it on a narrow phone. */
+function BidFigure(): ReactElement {
+  const isLong = useDraft((estimate) => figuresOf(estimate).bid?.gte(10_000));
+  return (
+    <LiveFigure
+      testID="figure-bid"
+      look={isLong ? 'figure' : 'hero'}
+      ink="card"
+      className="leading-[2.25rem]"
+      show={({ bid }) => moneyOrDash(bid)}
+    />
+  );
 }
 
 function ProfitLine(): ReactElement {
@@ -114,14 +128,14 @@ export function BidPanel(): ReactElement {
             <Txt look="wideCaps" ink="card">
               Bid price
             </Txt>
-            <LiveFigure testID="figure-bid" look="hero" ink="card" show={({ bid }) => moneyOrDash(bid)} />
+            <BidFigure />
             <LiveFigure look="small" ink="card" show={equivalent} />
           </View>
           <ProfitLine />
         </View>
         <MarginRing />
       </View>
-      <View className="h-2.5 flex-row overflow-hidden rounded-full bg-inset" aria-hidden>
+      <View className="h-2.5 flex-row overflow-hidden rounded-full bg-inset web:[contain:strict]" aria-hidden>
         {SPLIT.map(([name, , fill]) => (
           <SplitPart key={name} name={name} fill={fill} />
         ))}

@@ -15,7 +15,7 @@ import { LiveFigure } from './LiveFigure';
 export function StepCards(): ReactElement {
   const takeoff = useDraft(takeoffOf);
   const job = useDraft(({ jobType, customerAddress }) =>
-    [JOB_TYPE_LABELS[jobType], customerAddress.trim()].filter(Boolean).join(' · '),
+    [JOB_TYPE_LABELS[jobType], customerAddress.trim()].filter(Boolean).join('\n'),
   );
   const labor = useDraft(describeLabor);
   const edit = (step: EstimateStep) => (): void => pushStep({ id: openDraft().id, step, detour: 'edit' });

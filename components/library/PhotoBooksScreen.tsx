@@ -24,7 +24,7 @@ function Photo({ item, fit }: { item: MediaItem; fit: 'cover' | 'contain' }): Re
     return (
       <Image
         source={{ uri }}
-        accessibilityLabel={item.title}
+        accessibilityLabel={`Photo: ${item.title}`}
         contentFit={fit}
         style={{ flex: 1 }}
         onError={() => setFailedWhile(reach)}
