@@ -3,4 +3,3 @@ import { recordFields } from './stamp';
 
 /** The log of a tech help email. One about a job is logged with its estimate too. */
 export const helpRequestSchema = z.object({ ...recordFields, to: z.string() });
-export type HelpRequest = z.infer<typeof helpRequestSchema>;

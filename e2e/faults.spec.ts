@@ -59,6 +59,8 @@ test('a first run with no catalog still prices a job from a custom product', asy
   await app.sees('Connect once to load products');
   await app.tap('Add custom product');
   await app.fill({ 'Product name': 'Yard mix', Unit: 'bag', Coverage: '50', 'Unit price': '40' });
+  await app.tap('Close');
+  await app.tap('Add custom product');
   await app.tap('Save product');
   await app.figures({ material: '$440.00' });
 });

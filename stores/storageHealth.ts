@@ -33,11 +33,15 @@ export async function store(key: string, value: unknown): Promise<void> {
 
 /** Whether the write landed. One that fails is shown to the user and can be retried. */
 export async function persist(key: string, value: unknown): Promise<boolean> {
+  const markUnsaved = (): void =>
+    useStorageHealth.setState(({ unsaved }) => ({ unsaved: { ...unsaved, [key]: value } }));
+  // A retry made while this write is queued must not put the older value back.
+  if (key in useStorageHealth.getState().unsaved) markUnsaved();
   try {
     await store(key, value);
     return true;
   } catch {
-    useStorageHealth.setState(({ unsaved }) => ({ unsaved: { ...unsaved, [key]: value } }));
+    markUnsaved();
     return false;
   }
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { create } from 'zustand';
 import { customFormOf, isMix, readCustomProduct, type CustomProduct } from '@/domain/catalog/offered';
 import type { ProductForm } from '@/domain/catalog/productForm';
 import { CATEGORY_LABELS, PRODUCT_CATEGORIES, type ProductCategory } from '@/domain/catalog/schemas';
@@ -8,6 +9,11 @@ import { Chips } from '../common/Choices';
 import { Field, type FieldProps } from '../common/Field';
 import { Form, useForm } from '../common/Form';
 import { Sheet } from '../common/Sheet';
+
+const BLANK_PRODUCT: ProductForm = { name: '', unit: '', coverage: '', price: '' };
+
+// Held outside the sheet, so that closing it by a stray swipe loses nothing that was typed.
+const useTypedProducts = create<Record<string, ProductForm | undefined>>(() => ({}));
 
 type Props = {
   category: ProductCategory;
@@ -20,8 +26,9 @@ type Props = {
 export function CustomProductSheet({ existing, withScratch = true, onSaved, onClose, ...first }: Props): ReactElement {
   const handle = useForm();
   const [category, setCategory] = useState(first.category);
-  const [start] = useState(existing ? customFormOf(existing) : { name: '', unit: '', coverage: '', price: '' });
-  const [form, setForm] = useState(start);
+  const formId = existing?.id ?? 'new';
+  const form = useTypedProducts((typed) => typed[formId]) ?? (existing ? customFormOf(existing) : BLANK_PRODUCT);
+  const setForm = (typed?: ProductForm): void => useTypedProducts.setState({ [formId]: typed });
   const { facts, problems } = readCustomProduct(form, category);
   const kinds = PRODUCT_CATEGORIES.filter((kind) => withScratch || kind !== 'scratch').map((value) => ({
     value,
@@ -41,6 +48,7 @@ export function CustomProductSheet({ existing, withScratch = true, onSaved, onCl
     if (!handle.passes(problems) || !facts) return;
     const product = saveCustomProduct(facts, existing);
     onSaved?.(product);
+    setForm(undefined);
     close();
   }
   return (

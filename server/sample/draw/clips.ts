@@ -129,14 +129,14 @@ type Point = [number, number];
 const [LENGTH, BREADTH, CUTAWAY] = [400, 260, 42];
 
 /** Places a point on the page: along the surface, across it, and out from it. */
-function project(upright: boolean | undefined, along: number, across: number, out: number): Point {
+function onCanvas(upright: boolean | undefined, along: number, across: number, out: number): Point {
   return upright
     ? [215 + 0.94 * along - 0.8 * out, 108 + 0.2 * along + across + 0.36 * out]
     : [288 + 0.9 * along - 0.82 * across, 222 + 0.34 * along + 0.44 * across - out];
 }
 
 function layerSvg({ upright }: Clip, layer: Layer, index: number, base: number): string {
-  const at = (along: number, across: number, out: number): Point => project(upright, along, across, out);
+  const at = (along: number, across: number, out: number): Point => onCanvas(upright, along, across, out);
   // Each layer stops short of the one below, as in a cutaway drawing.
   const [end, top] = [LENGTH - Math.min(index, 3) * CUTAWAY, base + layer.thickness];
   const side = (points: Point[], shade: number): string =>
