@@ -87,7 +87,7 @@ export function Field(props: FieldProps): ReactElement {
       {!props.unlabelled && <FieldLabel label={label} optional={props.optional} />}
       <View className="flex-row flex-wrap gap-2">
         <View
-          className={`min-h-12 shrink grow basis-16 flex-row items-center gap-1 rounded-12 border-[1.5px] px-3 ${problem ? 'border-red bg-redWash' : restingBorder}`}
+          className={`min-h-12 shrink grow basis-[6rem] flex-row items-center gap-1 rounded-12 border-[1.5px] px-3 ${problem ? 'border-red bg-redWash' : restingBorder}`}
         >
           {prefix && (
             <Txt look="name" ink="slate">

@@ -15,7 +15,7 @@ export function Row({ icon, tone, title, detail, children }: RowProps): ReactEle
     <View className="flex-row items-center gap-3">
       <GlyphSquare name={icon} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="grow basis-24 gap-0.5">
+        <View className="shrink grow basis-[6rem] gap-0.5">
           <Txt look="label">{title}</Txt>
           {detail ? (
             <Txt look="detail" ink="muted">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const LOOKS = {
-  hero: 'font-heavy text-30',
+  hero: 'font-heavy text-30 web:text-[length:min(1.875rem,12vw)]',
   banner: 'font-heavy text-28',
   figure: 'font-heavy text-22',
   heading: 'font-heavy text-18',

@@ -10,7 +10,7 @@ type Props = { show: (figures: Figures) => string; look?: Look; ink?: Ink; testI
 export function LiveFigure({ show, look = 'amount', ...rest }: Props): ReactElement {
   const text = useDraft((estimate) => show(figuresOf(estimate)));
   return (
-    <Txt look={look} {...rest}>
+    <Txt look={look} maxFontSizeMultiplier={look === 'hero' ? 1.5 : undefined} {...rest}>
       {text}
     </Txt>
   );

@@ -74,7 +74,7 @@ export function DocumentView({ document }: { document: MailDocument }): ReactEle
       <View className="gap-4 p-4">
         <View className="flex-row flex-wrap gap-4">
           {document.parties.map(({ heading, name, details }) => (
-            <View key={heading} className="grow basis-32">
+            <View key={heading} className="shrink grow basis-[8rem]">
               <Txt look="caps" ink="slate">
                 {heading}
               </Txt>
