@@ -4,7 +4,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { FigureStrip } from '../common/FigureStrip';
 import { Txt, type Ink, type Look } from '../common/Txt';
 
-type Props = { show: (figures: Figures) => string; look?: Look; ink?: Ink; testID?: string };
+type Props = { show: (figures: Figures) => string; look?: Look; ink?: Ink; testID?: string; className?: string };
 
 /** One figure that follows the keys. It is its own component so that a keystroke redraws only text that changed. */
 export function LiveFigure({ show, look = 'amount', ...rest }: Props): ReactElement {
