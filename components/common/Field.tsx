@@ -1,7 +1,8 @@
-import { createContext, use, useCallback, useId, useRef, useState } from 'react';
-import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import { createContext, memo, use, useCallback, useId, useRef, useState } from 'react';
+import type { ComponentProps, ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { palette } from '@/constants/tokens';
+import { Bulkhead } from './Bulkhead';
 import { useAttempted, useFormStop, useReadOnly } from './Form';
 import { ProblemText } from './ProblemText';
 import { Txt } from './Txt';
@@ -53,9 +54,24 @@ export type FieldProps = {
   className?: string;
 };
 
-export function Field(props: FieldProps): ReactElement {
-  const { name, label, value, onChange, keypad = 'text', prefix, suffix, hint, onReturn, className = '' } = props;
+const TypedContext = createContext('');
+
+/** The text goes round the frame, so that a keystroke redraws only the input. */
+export function Field({ value, ...frame }: FieldProps): ReactElement {
+  return (
+    <TypedContext value={value}>
+      <SteadyFrame {...frame} isBlank={value === ''} />
+    </TypedContext>
+  );
+}
+
+function TypedInput(props: ComponentProps<InputComponent>): ReactElement {
   const host = use(InputContext);
+  return <host.Input {...props} value={use(TypedContext)} />;
+}
+
+function FieldFrame(props: Omit<FieldProps, 'value'> & { isBlank: boolean }): ReactElement {
+  const { name, label, isBlank, onChange, keypad = 'text', prefix, suffix, hint, onReturn, className = '' } = props;
   const input = useRef<TextInput>(null);
   const focus = useCallback(() => input.current?.focus(), []);
   const moveOn = useFormStop(name, focus, true);
@@ -77,7 +93,7 @@ export function Field(props: FieldProps): ReactElement {
 
   // An address or a phone number is wrong until it is finished, so its message waits until then.
   const isMidEntry = isFocused && (keypad === 'email' || keypad === 'phone');
-  const isReached = isAttempted || ((isEdited || value !== '') && !isMidEntry);
+  const isReached = isAttempted || ((isEdited || !isBlank) && !isMidEntry);
   const problem = refusal ?? (isReached ? props.problem : undefined);
   const restingBorder = isFocused ? 'border-accent bg-card' : 'border-edge bg-inset';
   const described = { 'aria-invalid': problem !== undefined, 'aria-describedby': problem && messageId };
@@ -94,25 +110,28 @@ export function Field(props: FieldProps): ReactElement {
               {prefix}
             </Txt>
           )}
-          <host.Input
-            ref={input}
-            aria-label={label}
-            value={value}
-            onChangeText={change}
-            readOnly={isReadOnly}
-            placeholder={props.placeholder}
-            placeholderTextColor={palette.slate}
-            autoComplete="off"
-            returnKeyType="next"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            onSubmitEditing={onReturn ?? moveOn}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            className={`min-w-0 flex-1 self-stretch py-2.5 font-medium text-[1rem] text-title ${keypad === 'long' ? 'min-h-32' : ''}`}
-            {...KEYPADS[keypad]}
-            {...described}
-          />
+          <Bulkhead
+            className={`min-w-0 flex-1 ${keypad === 'long' ? 'h-[8rem]' : 'min-h-11 web:h-[max(45px,2.25rem)]'}`}
+          >
+            <TypedInput
+              ref={input}
+              aria-label={label}
+              onChangeText={change}
+              readOnly={isReadOnly}
+              placeholder={props.placeholder}
+              placeholderTextColor={palette.slate}
+              autoComplete="off"
+              returnKeyType="next"
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              onSubmitEditing={onReturn ?? moveOn}
+              onFocus={() => setFocused(true)}
+              onBlur={() => setFocused(false)}
+              className={`grow font-medium text-[1rem] text-title ${keypad === 'long' ? 'py-2.5' : ''}`}
+              {...KEYPADS[keypad]}
+              {...described}
+            />
+          </Bulkhead>
           {suffix && (
             <Txt look="note" ink="slate">
               {suffix}
@@ -130,6 +149,8 @@ export function Field(props: FieldProps): ReactElement {
     </View>
   );
 }
+
+const SteadyFrame = memo(FieldFrame);
 
 export function FieldLabel({ label, optional }: { label: string; optional?: boolean }): ReactElement {
   return (

@@ -7,8 +7,8 @@ export function FigureStrip({ figures }: { figures: { label: string; value: Reac
   return (
     <View className="flex-row flex-wrap gap-px overflow-hidden rounded-12 bg-rule">
       {figures.map(({ label, value }) => (
-        <View key={label} className="max-w-full grow items-center bg-inset px-1.5 py-2">
-          <Txt look="caps" ink="slate">
+        <View key={label} className="max-w-full grow bg-inset px-1 py-2 web:min-w-max web:basis-[5rem]">
+          <Txt look="caps" ink="slate" className="text-center">
             {label}
           </Txt>
           {value}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const LOOKS = {
-  hero: 'font-heavy text-30 web:text-[length:min(1.875rem,12vw)]',
+  hero: 'font-heavy text-30',
   banner: 'font-heavy text-28',
   figure: 'font-heavy text-22',
   heading: 'font-heavy text-18',
@@ -52,10 +52,16 @@ const STYLES: Partial<Record<Look, TextStyle>> = {
   wideCaps: { letterSpacing: 0.6 },
 };
 
+/** How text of this look and ink is set. */
+export function lettering(look: Look, ink: Ink): { className: string; style?: TextStyle } {
+  return { className: `${LOOKS[look]} ${INKS[ink]}`, style: STYLES[look] };
+}
+
 type Props = TextProps & { look?: Look; ink?: Ink; level?: 1 | 2 | 3 };
 
 /** All text. `level` makes it a heading. */
 export function Txt({ look = 'body', ink = 'title', level, className = '', ...rest }: Props): ReactElement {
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
-  return <Text className={`${LOOKS[look]} ${INKS[ink]} ${className}`} style={STYLES[look]} {...heading} {...rest} />;
+  const set = lettering(look, ink);
+  return <Text className={`${set.className} ${className}`} style={set.style} {...heading} {...rest} />;
 }

@@ -2,33 +2,34 @@ import type { ReactElement } from 'react';
 import { figuresOf, moneyOrDash, type Figures } from '@/domain/estimate/figures';
 import { useDraft } from '@/hooks/useDraft';
 import { FigureStrip } from '../common/FigureStrip';
-import { Txt, type Ink, type Look } from '../common/Txt';
+import { Readout, type ReadoutProps } from '../common/Readout';
 
-type Props = { show: (figures: Figures) => string; look?: Look; ink?: Ink; testID?: string; className?: string };
+type Show = (figures: Figures) => string;
 
 /** One figure that follows the keys. It is its own component so that a keystroke redraws only text that changed. */
-export function LiveFigure({ show, look = 'amount', ...rest }: Props): ReactElement {
-  const text = useDraft((estimate) => show(figuresOf(estimate)));
-  return (
-    <Txt look={look} maxFontSizeMultiplier={look === 'hero' ? 1.5 : undefined} {...rest}>
-      {text}
-    </Txt>
-  );
+export function LiveFigure({ show, ...rest }: Omit<ReadoutProps, 'text'> & { show: Show }): ReactElement {
+  return <Readout {...rest} text={useDraft((estimate) => show(figuresOf(estimate)))} />;
 }
 
-const COSTS = [
-  ['material', 'Material'],
-  ['labor', 'Labor'],
-  ['cost', 'Total cost'],
-] as const;
-
-export function CostStrip(): ReactElement {
+export function LiveStrip({ figures }: { figures: { label: string; show: Show; testID?: string }[] }): ReactElement {
   return (
     <FigureStrip
-      figures={COSTS.map(([name, label]) => ({
+      figures={figures.map(({ label, ...figure }) => ({
         label,
-        value: <LiveFigure testID={`figure-${name}`} look="label" show={(figures) => moneyOrDash(figures[name])} />,
+        value: <LiveFigure {...figure} look="label" className="text-center" spreads />,
       }))}
     />
   );
+}
+
+const COSTS = (
+  [
+    ['material', 'Material'],
+    ['labor', 'Labor'],
+    ['cost', 'Total cost'],
+  ] as const
+).map(([name, label]) => ({ label, testID: `figure-${name}`, show: (figures: Figures) => moneyOrDash(figures[name]) }));
+
+export function CostStrip(): ReactElement {
+  return <LiveStrip figures={COSTS} />;
 }

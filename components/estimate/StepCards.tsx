@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { moneyOrDash } from '@/domain/estimate/figures';
+import { figuresOf, moneyOrDash } from '@/domain/estimate/figures';
 import { JOB_TYPE_LABELS } from '@/domain/estimate/schema';
 import type { EstimateStep } from '@/domain/estimate/steps';
 import { showQuantity, takeoffOf } from '@/domain/estimate/takeoff';
@@ -9,7 +9,6 @@ import { openDraft, useDraft } from '@/hooks/useDraft';
 import { LinkCard } from '../common/Row';
 import { Txt } from '../common/Txt';
 import { describeLabor } from './LaborStep';
-import { LiveFigure } from './LiveFigure';
 
 /** What the price is built from. Each card leads to its step, which leads back in one tap. */
 export function StepCards(): ReactElement {
@@ -18,6 +17,7 @@ export function StepCards(): ReactElement {
     [JOB_TYPE_LABELS[jobType], customerAddress.trim()].filter(Boolean).join('\n'),
   );
   const labor = useDraft(describeLabor);
+  const laborCost = useDraft((estimate) => moneyOrDash(figuresOf(estimate).labor));
   const edit = (step: EstimateStep) => (): void => pushStep({ id: openDraft().id, step, detour: 'edit' });
   const quantities = takeoff.lines.map((worked) => `${worked.line.product.name}: ${showQuantity(worked)}`);
   return (
@@ -34,7 +34,7 @@ export function StepCards(): ReactElement {
         <Txt look="amount">{moneyOrDash(takeoff.cost)}</Txt>
       </LinkCard>
       <LinkCard icon="people-outline" title="Labor" detail={labor} onPress={edit('labor')}>
-        <LiveFigure show={(figures) => moneyOrDash(figures.labor)} />
+        <Txt look="amount">{laborCost}</Txt>
       </LinkCard>
     </>
   );

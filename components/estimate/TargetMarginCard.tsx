@@ -1,6 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BID_FIELDS, figuresOf, moneyOrDash, perSquareFoot, percentOf, percentOrDash } from '@/domain/estimate/figures';
+import {
+  BID_FIELDS,
+  figuresOf,
+  moneyOrDash,
+  perSquareFoot,
+  percentOf,
+  percentOrDash,
+  type Figures,
+} from '@/domain/estimate/figures';
 import { priceForMargin } from '@/domain/estimate/targetMargin';
 import { showMoney } from '@/domain/numbers';
 import { editDraft } from '@/hooks/editDraft';
@@ -8,9 +16,14 @@ import { useDraft } from '@/hooks/useDraft';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
-import { FigureStrip } from '../common/FigureStrip';
 import { Txt } from '../common/Txt';
-import { LiveFigure } from './LiveFigure';
+import { LiveStrip } from './LiveFigure';
+
+const YARDSTICKS = [
+  { label: 'Break-even', show: ({ cost }: Figures) => moneyOrDash(cost) },
+  { label: 'Cost / sq ft', show: ({ cost, area }: Figures) => moneyOrDash(perSquareFoot(cost, area)) },
+  { label: 'Markup', show: ({ profit, cost }: Figures) => percentOrDash(percentOf(profit, cost)) },
+];
 
 function Suggestion({ target }: { target: string }): ReactElement {
   const mode = useDraft((estimate) => estimate.bidMode);
@@ -46,19 +59,7 @@ export function TargetMarginCard(): ReactElement {
         onChange={setTarget}
       />
       {target.trim() !== '' && <Suggestion target={target} />}
-      <FigureStrip
-        figures={[
-          { label: 'Break-even', value: <LiveFigure look="label" show={({ cost }) => moneyOrDash(cost)} /> },
-          {
-            label: 'Cost / sq ft',
-            value: <LiveFigure look="label" show={({ cost, area }) => moneyOrDash(perSquareFoot(cost, area))} />,
-          },
-          {
-            label: 'Markup',
-            value: <LiveFigure look="label" show={({ profit, cost }) => percentOrDash(percentOf(profit, cost))} />,
-          },
-        ]}
-      />
+      <LiveStrip figures={YARDSTICKS} />
       <Txt look="detail" ink="muted">
         Margin is profit as a share of the bid. Markup is profit as a share of cost.
       </Txt>

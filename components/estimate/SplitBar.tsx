@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { figuresOf } from '@/domain/estimate/figures';
+import { useDraft } from '@/hooks/useDraft';
+import { Bulkhead } from '../common/Bulkhead';
+import { Txt } from '../common/Txt';
+
+const PARTS = [
+  ['material', 'Material', 'bg-navy'],
+  ['labor', 'Labor', 'bg-edge'],
+  ['profit', 'Profit', 'bg-green'],
+] as const;
+
+function Part({ name, fill }: { name: (typeof PARTS)[number][0]; fill: string }): ReactElement {
+  const amount = useDraft((estimate) => Math.max(figuresOf(estimate)[name]?.toNumber() ?? 0, 0));
+  return <View className={fill} style={{ flexGrow: amount }} />;
+}
+
+/** Where the bid goes. The figures beside it say the same to a screen reader. */
+export function SplitBar(): ReactElement {
+  return (
+    <View className="gap-3" aria-hidden>
+      <Bulkhead className="h-2.5 overflow-hidden rounded-full bg-inset">
+        <View className="flex-1 flex-row">
+          {PARTS.map(([name, , fill]) => (
+            <Part key={name} name={name} fill={fill} />
+          ))}
+        </View>
+      </Bulkhead>
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        {PARTS.map(([name, label, fill]) => (
+          <View key={name} className="flex-row items-center gap-1.5">
+            <View className={`h-2 w-2 rounded-full ${fill}`} />
+            <Txt look="small" ink="slate">
+              {label}
+            </Txt>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
