@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { accepted, refused, type Reading } from './reading';
+import { remembered } from './remembered';
 
 /** What people type around a number of each kind. Anything else makes the text unreadable. */
 const UNIT_MARKS = {
@@ -44,22 +45,26 @@ const UNGROUPED = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 /** "1.200" is 1.2 to some and 1,200 to others. */
 const DOT_OR_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
 
-/** Puts commas between the thousands of a number in plain decimal notation. */
+/** Puts commas between the thousands of a number with two decimals at most. */
 function withCommas(decimal: string): string {
-  return decimal.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return decimal.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 }
 
 export function showNumber(value: Big.BigSource): string {
-  return withCommas(Big(value).toFixed());
+  return Big(value).toFixed().replace(/\d+/, withCommas);
 }
 
 export function showMoney(value: Big.BigSource): string {
-  const amount = Big(value);
-  return `${amount.lt(0) ? '-' : ''}$${withCommas(amount.abs().toFixed(2))}`;
+  const amount = withCommas(Big(value).toFixed(2));
+  return amount.startsWith('-') ? `-$${amount.slice(1)}` : `$${amount}`;
 }
 
-export function showPercent(value: Big): string {
-  return `${value.lt(0) ? '-' : ''}${withCommas(value.abs().toFixed(1))}%`;
+export function moneyOrDash(amount?: Big): string {
+  return amount ? showMoney(amount) : '—';
+}
+
+export function percentOrDash(percent?: Big): string {
+  return percent ? `${withCommas(percent.toFixed(1))}%` : '—';
 }
 
 /** Exact division, rounded once. Dividing first and rounding afterwards would round twice. */
@@ -85,8 +90,7 @@ function notANumber(text: string, rule: NumberRule): Reading<Big> {
   return refused('Not a number: use digits, like 12 or 12.5');
 }
 
-/** The one way that typed text becomes a number, in the app and in the console. */
-export function readNumber(typed: string, rule: NumberRule): Reading<Big> {
+const readByRule = remembered((rule: NumberRule, typed: string): Reading<Big> => {
   const trimmed = typed.trim();
   if (trimmed === '') return rule.optional ? accepted(Big(0)) : refused('Enter a number');
   if (trimmed.length > LONGEST_NUMBER) return refused('Too long to be a number');
@@ -111,4 +115,9 @@ export function readNumber(typed: string, rule: NumberRule): Reading<Big> {
   const value = Big(`0${match[1]?.replace(/\D/g, '')}.${fraction}0`);
   if (rule.whole && !value.eq(value.round())) return refused('Must be a whole number');
   return value.lt(rule.min) || value.gt(rule.max) ? outOfRange(rule) : accepted(value);
+});
+
+/** The one way that typed text becomes a number, in the app and in the console. */
+export function readNumber(typed: string, rule: NumberRule): Reading<Big> {
+  return readByRule(rule, typed);
 }

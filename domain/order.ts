@@ -69,10 +69,12 @@ export function withLine(order: Order, changed: OrderLine): Order {
   return { ...order, lines: isListed ? lines : [...lines, changed] };
 }
 
+const QUANTITY_OR_NONE = { ...NUMBER_RULES.quantity, min: '0', optional: true };
+
 /** A quantity that the takeoff gave is never cut down, even past the limit on typed ones. */
 export function readQuantity({ quantity, needed }: OrderLine): Reading<Big> {
   if (quantity === needed) return accepted(Big(needed));
-  return readNumber(quantity, { ...NUMBER_RULES.quantity, min: '0', optional: true });
+  return readNumber(quantity, QUANTITY_OR_NONE);
 }
 
 /** The lines that the supplier is asked for, with their quantities. */

@@ -72,7 +72,10 @@ export function createCollection<T extends StoredRecord>(
       show(records.filter(({ id }) => !held.has(id)));
     },
     put: (record) => {
-      show([record]);
+      const place = all().findIndex(({ id }) => id === record.id);
+      // A record that is saved as it is typed keeps its place, and needs no sorting.
+      if (place < 0) show([record]);
+      else useStore.setState({ items: all().map((held, index) => (index === place ? record : held)) });
       return persist(prefix + record.id, record);
     },
     storeAll: async (records) => {

@@ -54,6 +54,9 @@ export type FieldProps = {
   className?: string;
 };
 
+/** The props of a field that reads and changes its own text, by its name. */
+export type BoundFieldProps<Name extends string> = Omit<FieldProps, 'value' | 'onChange' | 'problem'> & { name: Name };
+
 const TypedContext = createContext('');
 
 /** The text goes round the frame, so that a keystroke redraws only the input. */

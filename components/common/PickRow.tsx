@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Captioned } from './Captioned';
 import { useReadOnly } from './Form';
 import { Glyph, GlyphSquare, type GlyphName } from './Glyph';
 import { Tap } from './Tap';
-import { Txt } from './Txt';
 
 type Props = {
   icon: GlyphName;
@@ -28,12 +28,7 @@ export function PickRow({ icon, name, detail, isPicked, onToggle, children }: Pr
         className={`flex-row items-center gap-3 rounded-t-12 p-3 ${isPicked ? 'bg-tint' : 'bg-card'}`}
       >
         <GlyphSquare name={icon} size={40} tone={isPicked ? 'accent' : 'plain'} />
-        <View className="flex-1">
-          <Txt look="name">{name}</Txt>
-          <Txt look="detail" ink="slate">
-            {detail}
-          </Txt>
-        </View>
+        <Captioned look="name" title={name} detail={detail} />
         <View
           className={`h-8 w-8 items-center justify-center rounded-10 border-[1.5px] ${isPicked ? 'border-accent bg-accent' : 'border-edge bg-card'}`}
         >

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { CARD_SHADOW } from '@/constants/tokens';
+import { Captioned } from './Captioned';
 import { CARD_FRAME } from './Card';
 import { Glyph, GlyphSquare, type GlyphName } from './Glyph';
 import { Tap } from './Tap';
@@ -15,14 +16,7 @@ export function Row({ icon, tone, title, detail, children }: RowProps): ReactEle
     <View className="flex-row items-center gap-3">
       <GlyphSquare name={icon} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="shrink grow basis-[6rem] gap-0.5">
-          <Txt look="label">{title}</Txt>
-          {detail ? (
-            <Txt look="detail" ink="muted">
-              {detail}
-            </Txt>
-          ) : null}
-        </View>
+        <Captioned look="label" title={title} detail={detail} />
         {children}
       </View>
     </View>
@@ -45,14 +39,7 @@ export function LinkCard({ onPress, ...row }: RowProps & { onPress: () => unknow
 export function RuledLine({ name, detail, value }: { name: string; detail?: string; value?: string }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-t border-inset py-2.5">
-      <View className="grow basis-32">
-        <Txt look="field">{name}</Txt>
-        {detail ? (
-          <Txt look="detail" ink="muted">
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
+      <Captioned look="field" title={name} detail={detail} />
       {value ? <Txt look="field">{value}</Txt> : null}
     </View>
   );

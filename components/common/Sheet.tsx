@@ -12,7 +12,7 @@ import { Txt } from './Txt';
 
 type Props = {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   onClose: () => void;
   /** Nearly the whole screen, with the title and the footer pinned. Otherwise as tall as its content. */
   tall?: boolean;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BID_FIELDS, figuresOf, moneyOrDash, perSquareFoot, type Figures } from '@/domain/estimate/figures';
+import { BID_FIELDS, figuresOf, perSquareFoot, type Figures } from '@/domain/estimate/figures';
+import { moneyOrDash } from '@/domain/numbers';
 import { showArea } from '@/domain/units';
 import { editDraft } from '@/hooks/editDraft';
 import { useDraft } from '@/hooks/useDraft';

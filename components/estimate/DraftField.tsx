@@ -3,12 +3,10 @@ import { FIELD_CHECKS, type TypedField } from '@/domain/estimate/steps';
 import { editDraft } from '@/hooks/editDraft';
 import { useDraft } from '@/hooks/useDraft';
 import { estimates } from '@/stores/records';
-import { Field, type FieldProps } from '../common/Field';
-
-type Props = Omit<FieldProps, 'name' | 'value' | 'onChange' | 'problem'> & { name: TypedField };
+import { Field, type BoundFieldProps } from '../common/Field';
 
 /** A field of the open estimate. It reads only its own text and its own problem. */
-export function DraftField({ name, ...rest }: Props): ReactElement {
+export function DraftField({ name, ...rest }: BoundFieldProps<TypedField>): ReactElement {
   const value = useDraft((estimate) => estimate[name]);
   const problem = useDraft((estimate) => FIELD_CHECKS[name](estimate, estimates.all()));
   return (

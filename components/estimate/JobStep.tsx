@@ -53,7 +53,7 @@ export function JobStep(): ReactElement {
           label="Job type"
           choices={JOB_CHOICES}
           value={jobType}
-          onChange={(type) => type !== jobType && editDraft(withJobType(openDraft(), type))}
+          onChange={(type) => editDraft(withJobType(openDraft(), type))}
         />
         <DraftField
           name="area"

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { describeProduct, isMix } from '@/domain/catalog/offered';
-import { moneyOrDash } from '@/domain/estimate/figures';
-import { hasOwnCoverage, hasOwnPrice, linesChanged } from '@/domain/estimate/lines';
+import { hasOwnCoverage, hasOwnPrice } from '@/domain/estimate/lines';
 import { COAT_COUNTS, type Line } from '@/domain/estimate/schema';
 import { isReadOnly } from '@/domain/estimate/status';
-import { showQuantity, showWorking, takeoffOf } from '@/domain/estimate/takeoff';
+import { showQuantityAndCost, showWorking, workedLineOf } from '@/domain/estimate/takeoff';
 import { showCount } from '@/domain/units';
-import { editDraft } from '@/hooks/editDraft';
 import { openDraft, useDraft } from '@/hooks/useDraft';
+import { editLine, useLine } from '@/hooks/useLine';
 import { Button } from '../common/Button';
 import { Segments } from '../common/Choices';
-import { Field } from '../common/Field';
+import { Field, type BoundFieldProps } from '../common/Field';
 import { Form, useForm } from '../common/Form';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
@@ -22,90 +21,100 @@ const BASES = [
   { value: 'typed', label: 'Typed' },
 ] as const;
 
-function editLine({ product }: Line, change: Partial<Line>): void {
-  editDraft({ lines: linesChanged(openDraft().lines, product.id, change) });
-}
-
-export function CoatChoice({ line }: { line: Line }): ReactElement | null {
-  if (line.basis !== 'area') return null;
+export function CoatChoice({ productId }: { productId: string }): ReactElement | null {
+  const name = useLine(productId, ({ line }) => line.product.name);
+  const coats = useLine(productId, ({ line }) => (line.basis === 'area' ? line.coats : undefined));
+  if (!coats) return null;
   return (
     <Segments
-      label={`Coats of ${line.product.name}`}
+      label={`Coats of ${name}`}
       choices={COAT_CHOICES}
-      value={line.coats}
-      onChange={(coats) => coats !== line.coats && editLine(line, { coats })}
+      value={coats}
+      onChange={(chosen) => editLine(productId, { coats: chosen })}
     />
   );
+}
+
+const TYPED = {
+  unitPrice: ({ unitPrice, product }: Line) => unitPrice ?? product.listPrice.toFixed(2),
+  coverage: ({ coverage, product }: Line) => coverage ?? String(product.coverageSqFtPerUnit ?? ''),
+  quantity: ({ quantity }: Line) => quantity,
+};
+
+function LineField({
+  productId,
+  name,
+  ...rest
+}: BoundFieldProps<keyof typeof TYPED> & { productId: string }): ReactElement {
+  const value = useLine(productId, ({ line }) => TYPED[name](line));
+  const problem = useLine(productId, ({ problems }) => problems[name]);
+  return (
+    <Field
+      {...rest}
+      name={name}
+      value={value}
+      problem={problem}
+      onChange={(text) => editLine(productId, { [name]: text })}
+    />
+  );
+}
+
+function LineResult({ productId }: { productId: string }): ReactElement {
+  const title = useLine(productId, showQuantityAndCost);
+  return <Notice tone="accent" icon="calculator-outline" title={title} detail={useLine(productId, showWorking)} />;
 }
 
 export function LineSheet({ productId, onClose }: { productId: string; onClose: () => void }): ReactElement | null {
   const handle = useForm();
   const isLocked = useDraft(isReadOnly);
-  const takeoff = useDraft(takeoffOf);
-  const worked = takeoff.lines.find((candidate) => candidate.line.product.id === productId);
-  if (!worked) return null;
-  const { line, problems } = worked;
-  const { product } = line;
+  const product = useDraft((estimate) => workedLineOf(estimate, productId)?.line.product);
+  const basis = useLine(productId, ({ line }) => line.basis);
+  const isOwnPrice = useLine(productId, ({ line }) => hasOwnPrice(line));
+  const isOwnCoverage = useLine(productId, ({ line }) => hasOwnCoverage(line));
+  if (!product) return null;
   const reset = (label: string, change: Partial<Line>): ReactElement => (
-    <Button label={label} kind="secondary" compact disabled={isLocked} onPress={() => editLine(line, change)} />
+    <Button label={label} kind="secondary" compact disabled={isLocked} onPress={() => editLine(productId, change)} />
   );
+  const isSound = (): boolean => handle.passes(workedLineOf(openDraft(), productId)?.problems ?? {});
   return (
     <Sheet
       title={product.name}
       subtitle={`List: ${describeProduct(product)}`}
       onClose={onClose}
-      footer={(close) => <Button label="Done" onPress={() => handle.passes(problems) && close()} />}
+      footer={(close) => <Button label="Done" onPress={() => isSound() && close()} />}
     >
       <Form handle={handle} readOnly={isLocked}>
         {!isMix(product.category) && (
           <Segments
             label="Quantity comes from"
             choices={BASES}
-            value={line.basis}
-            onChange={(basis) => basis !== line.basis && editLine(line, { basis })}
+            value={basis}
+            onChange={(chosen) => editLine(productId, { basis: chosen })}
           />
         )}
-        <CoatChoice line={line} />
-        <Field
+        <CoatChoice productId={productId} />
+        <LineField
+          productId={productId}
           name="unitPrice"
           label="Unit price"
           keypad="decimal"
           prefix="$"
-          value={line.unitPrice ?? product.listPrice.toFixed(2)}
-          problem={problems.unitPrice}
-          onChange={(unitPrice) => editLine(line, { unitPrice })}
-          beside={hasOwnPrice(line) && reset('Use list price', { unitPrice: null })}
+          beside={isOwnPrice && reset('Use list price', { unitPrice: null })}
         />
-        {line.basis === 'area' && (
-          <Field
+        {basis === 'area' && (
+          <LineField
+            productId={productId}
             name="coverage"
             label="Coverage"
             keypad="decimal"
             suffix="sq ft"
-            hint={hasOwnCoverage(line) ? 'Changed for this job' : 'For one coat. A thicker coat covers less.'}
-            value={line.coverage ?? String(product.coverageSqFtPerUnit ?? '')}
-            problem={problems.coverage}
-            onChange={(coverage) => editLine(line, { coverage })}
-            beside={hasOwnCoverage(line) && reset('Reset coverage', { coverage: null })}
+            hint={isOwnCoverage ? 'Changed for this job' : 'For one coat. A thicker coat covers less.'}
+            beside={isOwnCoverage && reset('Reset coverage', { coverage: null })}
           />
         )}
-        {line.basis === 'typed' && (
-          <Field
-            name="quantity"
-            label="Quantity"
-            keypad="whole"
-            value={line.quantity}
-            problem={problems.quantity}
-            onChange={(quantity) => editLine(line, { quantity })}
-          />
-        )}
+        {basis === 'typed' && <LineField productId={productId} name="quantity" label="Quantity" keypad="whole" />}
       </Form>
-      <Notice
-        tone="accent"
-        icon="calculator-outline"
-        title={`${showQuantity(worked)} · ${moneyOrDash(worked.cost)}`}
-        detail={showWorking(worked, takeoff.area)}
-      />
+      <LineResult productId={productId} />
     </Sheet>
   );
 }

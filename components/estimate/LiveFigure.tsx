@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { figuresOf, moneyOrDash, type Figures } from '@/domain/estimate/figures';
+import { figuresOf, type Figures } from '@/domain/estimate/figures';
+import { moneyOrDash } from '@/domain/numbers';
 import { useDraft } from '@/hooks/useDraft';
 import { FigureStrip } from '../common/FigureStrip';
 import { Readout, type ReadoutProps } from '../common/Readout';

@@ -1,104 +1,32 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { SHAPE_RULES, measureSection, measuredTotal } from '@/domain/estimate/measure';
-import { MOST_ENTRIES, SHAPES, type MeasuredSection } from '@/domain/estimate/schema';
+import type { ReactElement } from 'react';
+import { measureSection, measuredTotal } from '@/domain/estimate/measure';
+import { MOST_ENTRIES } from '@/domain/estimate/schema';
 import { isReadOnly } from '@/domain/estimate/status';
 import { showArea } from '@/domain/units';
 import { editDraft } from '@/hooks/editDraft';
-import { newSection } from '@/hooks/newSection';
-import { useDraft } from '@/hooks/useDraft';
-import { Button, IconButton } from '../common/Button';
-import { Card } from '../common/Card';
-import { Segments } from '../common/Choices';
-import { Field, FieldLabel } from '../common/Field';
-import { Form, useForm } from '../common/Form';
+import { addSection, sectionsOf } from '@/hooks/sectionActions';
+import { openDraft, useDraft, useDraftList } from '@/hooks/useDraft';
+import { Button } from '../common/Button';
+import { Form, useForm, type FormHandle } from '../common/Form';
 import { ProblemText } from '../common/ProblemText';
 import { Sheet } from '../common/Sheet';
-import { Txt } from '../common/Txt';
+import { SectionCard } from './SectionCard';
 
-const SHAPE_CHOICES = SHAPES.map((value) => ({ value, label: SHAPE_RULES[value].label }));
-const EFFECTS = [
-  { value: false, label: 'Add' },
-  { value: true, label: 'Cut out' },
-];
-const PART_SUFFIXES = { Feet: 'ft', Inches: 'in', Count: undefined };
+const useTotal = () => useDraft((estimate) => measuredTotal(sectionsOf(estimate)));
 
-type SectionProps = { section: MeasuredSection; position: number; onChange: (section?: MeasuredSection) => void };
-
-function SectionCard({ section, position, onChange }: SectionProps): ReactElement {
-  const { area, problems } = measureSection(section);
-  const { id, sizes } = section;
-  return (
-    <Card>
-      <View className="flex-row items-center gap-2">
-        <Txt look="label" level={2} className="flex-1">{`Section ${position}`}</Txt>
-        <Txt look="amount">{area ? `${section.cutOut ? '−' : ''}${showArea(area)}` : '—'}</Txt>
-        <IconButton
-          label={`Remove section ${position}`}
-          icon="trash-outline"
-          kind="destructive"
-          onPress={() => onChange()}
-        />
-      </View>
-      <Field
-        name={`${id}name`}
-        label="Section name"
-        unlabelled
-        placeholder="Name, such as Patio"
-        value={section.name}
-        problem={problems.name}
-        onChange={(name) => onChange({ ...section, name })}
-      />
-      <Segments
-        label="Shape"
-        choices={SHAPE_CHOICES}
-        value={section.shape}
-        onChange={(shape) => onChange({ ...section, shape })}
-      />
-      {SHAPE_RULES[section.shape].dimensions.map(({ name, label, parts }) => (
-        <View key={section.shape + name} className="gap-1.5">
-          <FieldLabel label={label} />
-          <View className="flex-row gap-2">
-            {parts.map((part) => (
-              <Field
-                key={part}
-                name={id + name + part}
-                label={part === 'Count' ? label : `${label} ${part.toLowerCase()}`}
-                unlabelled
-                keypad="decimal"
-                suffix={PART_SUFFIXES[part]}
-                className="flex-1"
-                value={sizes[name + part] ?? ''}
-                problem={problems[name + part]}
-                onChange={(text) => onChange({ ...section, sizes: { ...sizes, [name + part]: text } })}
-              />
-            ))}
-          </View>
-        </View>
-      ))}
-      <Segments
-        label="Effect"
-        choices={EFFECTS}
-        value={section.cutOut}
-        onChange={(cutOut) => onChange({ ...section, cutOut })}
-      />
-    </Card>
-  );
+function RunningTotal(): string {
+  const { value } = useTotal();
+  return `Total: ${value ? showArea(value) : '—'}`;
 }
 
-export function MeasureSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const handle = useForm();
+function TotalFooter({ handle, close }: { handle: FormHandle; close: () => void }): ReactElement {
   const isLocked = useDraft(isReadOnly);
-  const stored = useDraft((estimate) => estimate.sections);
-  // The first section is only offered until something is typed in it, so looking changes nothing.
-  const [offer] = useState(() => [newSection()]);
-  const sections = stored.length > 0 ? stored : offer;
-  const { value: total, problem } = measuredTotal(sections);
-  const replace = (id: string, changed?: MeasuredSection): void =>
-    editDraft({ sections: sections.flatMap((section) => (section.id === id ? (changed ?? []) : section)) });
+  const { value: total, problem } = useTotal();
+  const unfinished = useDraft((estimate) => sectionsOf(estimate).findIndex((section) => !measureSection(section).area));
+  const holdup = handle.isAttempted && unfinished >= 0 ? `Finish or remove section ${unfinished + 1}` : problem;
 
-  function apply(close: () => void): void {
-    const problems = sections.flatMap((section) =>
+  function apply(): void {
+    const problems = sectionsOf(openDraft()).flatMap((section) =>
       Object.entries(measureSection(section).problems).map(([field, text]) => [section.id + field, text]),
     );
     if (!handle.passes(Object.fromEntries(problems)) || !total) return;
@@ -106,27 +34,30 @@ export function MeasureSheet({ onClose }: { onClose: () => void }): ReactElement
     close();
   }
 
-  const footer = (close: () => void): ReactElement => (
+  return (
     <>
-      {problem && <ProblemText problem={problem} />}
-      <Button
-        label={total ? `Use ${showArea(total)}` : 'Use this area'}
-        disabled={isLocked}
-        onPress={() => apply(close)}
-      />
+      {holdup && <ProblemText problem={holdup} />}
+      <Button label={total ? `Use ${showArea(total)}` : 'Use this area'} disabled={isLocked} onPress={apply} />
     </>
   );
-  const isFull = sections.length >= MOST_ENTRIES;
+}
+
+export function MeasureSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const handle = useForm();
+  const isLocked = useDraft(isReadOnly);
+  const ids = useDraftList((estimate) => sectionsOf(estimate).map(({ id }) => id));
+  const isFull = ids.length >= MOST_ENTRIES;
   return (
-    <Sheet tall title="Measure" subtitle={`Total: ${total ? showArea(total) : '—'}`} onClose={onClose} footer={footer}>
+    <Sheet
+      tall
+      title="Measure"
+      subtitle={<RunningTotal />}
+      onClose={onClose}
+      footer={(close) => <TotalFooter handle={handle} close={close} />}
+    >
       <Form handle={handle} readOnly={isLocked}>
-        {sections.map((section, index) => (
-          <SectionCard
-            key={section.id}
-            section={section}
-            position={index + 1}
-            onChange={(changed) => replace(section.id, changed)}
-          />
+        {ids.map((id, index) => (
+          <SectionCard key={id} id={id} position={index + 1} />
         ))}
       </Form>
       <Button
@@ -134,7 +65,7 @@ export function MeasureSheet({ onClose }: { onClose: () => void }): ReactElement
         kind="secondary"
         icon="add"
         disabled={isFull || isLocked}
-        onPress={() => editDraft({ sections: [...sections, newSection()] })}
+        onPress={addSection}
       />
     </Sheet>
   );

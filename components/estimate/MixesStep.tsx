@@ -5,7 +5,7 @@ import { lastJobLike } from '@/domain/estimate/archive';
 import { linesWith, reuseLines } from '@/domain/estimate/lines';
 import { MOST_ENTRIES } from '@/domain/estimate/schema';
 import { isReadOnly } from '@/domain/estimate/status';
-import { stepProblems } from '@/domain/estimate/steps';
+import { missingMixes } from '@/domain/estimate/steps';
 import { showCount } from '@/domain/units';
 import { editDraft } from '@/hooks/editDraft';
 import { openDraft, useDraft } from '@/hooks/useDraft';
@@ -21,7 +21,7 @@ import { PlaceholderCards } from '../common/Vacant';
 import { CustomProductSheet } from './CustomProductSheet';
 import { LineSheet } from './LineSheet';
 import { PriceMoves } from './PriceMoves';
-import { CATEGORY_ICONS, ProductPicker } from './ProductPicker';
+import { CATEGORY_ICONS, ProductPicker, usePicked } from './ProductPicker';
 import { StepPage } from './StepPage';
 
 const EXTRAS = [
@@ -52,18 +52,30 @@ function ReuseOffer(): ReactElement | null {
   );
 }
 
+type ExtraProps = { category: ProductCategory; title: string; onEdit: (productId: string) => void };
+
+function ExtraCard({ category, title, onEdit }: ExtraProps): ReactElement {
+  const names = usePicked(category).map(({ name }) => name);
+  return (
+    <FoldCard
+      icon={CATEGORY_ICONS[category]}
+      title={title}
+      detail={names.join(', ') || 'None added'}
+      opensWhen={names.length > 0}
+    >
+      <ProductPicker category={category} onEdit={onEdit} />
+    </FoldCard>
+  );
+}
+
 export function MixesStep(): ReactElement {
   const handle = useForm();
-  const estimate = useDraft((whole) => whole);
+  const isVertical = useDraft((estimate) => estimate.jobType === 'vertical');
+  const isFull = useDraft((estimate) => estimate.lines.length >= MOST_ENTRIES);
+  const isLocked = useDraft(isReadOnly);
   const note = useCatalogNote();
   const [editing, setEditing] = useState<string>();
   const [adding, setAdding] = useState<ProductCategory>();
-  const problems = stepProblems('mixes', estimate, []);
-  const picker = (category: ProductCategory): ReactElement => (
-    <ProductPicker category={category} estimate={estimate} problems={problems} onEdit={setEditing} />
-  );
-  const isFull = estimate.lines.length >= MOST_ENTRIES;
-
   return (
     <StepPage step="mixes" handle={handle} showsCost>
       {note ? (
@@ -73,41 +85,30 @@ export function MixesStep(): ReactElement {
       )}
       <PriceMoves />
       <ReuseOffer />
-      {estimate.jobType === 'vertical' && (
+      {isVertical && (
         <>
           <GroupLabel>Scratch coat</GroupLabel>
-          {picker('scratch')}
+          <ProductPicker category="scratch" onEdit={setEditing} />
         </>
       )}
       <GroupLabel>Overlay mixes</GroupLabel>
-      {picker('overlay')}
+      <ProductPicker category="overlay" onEdit={setEditing} />
       <Button
-        label="Add custom product"
+        label={isFull ? `The limit is ${MOST_ENTRIES} products` : 'Add custom product'}
         kind="outline"
         icon="add"
-        disabled={isFull || isReadOnly(estimate)}
-        onPress={() => setAdding(problems.scratch ? 'scratch' : 'overlay')}
+        disabled={isFull || isLocked}
+        onPress={() => setAdding(missingMixes(openDraft()).scratch ? 'scratch' : 'overlay')}
       />
       <GroupLabel>Everything else the job uses</GroupLabel>
-      {EXTRAS.map(([category, title]) => {
-        const names = estimate.lines.flatMap(({ product }) => (product.category === category ? product.name : []));
-        return (
-          <FoldCard
-            key={category}
-            icon={CATEGORY_ICONS[category]}
-            title={title}
-            detail={names.join(', ') || 'None added'}
-            opensWhen={names.length > 0}
-          >
-            {picker(category)}
-          </FoldCard>
-        );
-      })}
+      {EXTRAS.map(([category, title]) => (
+        <ExtraCard key={category} category={category} title={title} onEdit={setEditing} />
+      ))}
       {editing && <LineSheet productId={editing} onClose={() => setEditing(undefined)} />}
       {adding && (
         <CustomProductSheet
           category={adding}
-          withScratch={estimate.jobType === 'vertical'}
+          withScratch={isVertical}
           onSaved={(product) => editDraft({ lines: linesWith(openDraft().lines, offeredOf(product)) })}
           onClose={() => setAdding(undefined)}
         />

@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeProduct, productsMatching, type Offered } from '@/domain/catalog/offered';
 import { CATEGORY_LABELS, type ProductCategory } from '@/domain/catalog/schemas';
-import { moneyOrDash } from '@/domain/estimate/figures';
+import { moneyOrDash } from '@/domain/numbers';
 import { hasOwnCoverage, hasOwnPrice, linesWith, linesWithout } from '@/domain/estimate/lines';
-import { MOST_ENTRIES, type Estimate } from '@/domain/estimate/schema';
-import { showQuantity, showWorking, takeoffOf, type TakeoffLine } from '@/domain/estimate/takeoff';
-import type { Problems } from '@/domain/reading';
+import { MOST_ENTRIES, type Line } from '@/domain/estimate/schema';
+import { lineProblem, missingMixes } from '@/domain/estimate/steps';
+import { showQuantityAndCost, showWorking, workedLineOf, type TakeoffLine } from '@/domain/estimate/takeoff';
 import { editDraft } from '@/hooks/editDraft';
+import { openDraft, useDraft, useDraftList } from '@/hooks/useDraft';
+import { useLine } from '@/hooks/useLine';
 import { useOffered } from '@/hooks/useOffered';
 import { IconButton } from '../common/Button';
 import { useAttempted } from '../common/Form';
@@ -26,92 +28,102 @@ export const CATEGORY_ICONS: Record<ProductCategory, GlyphName> = {
   other: 'construct-outline',
 };
 
-function PickedLine({
-  worked,
-  estimate,
-  onEdit,
-}: {
-  worked: TakeoffLine;
-  estimate: Estimate;
-  onEdit: () => void;
-}): ReactElement {
-  const { line } = worked;
+type RowProps = { product: Offered; onEdit: (productId: string) => void };
+
+function changesOf({ line, unitPrice }: TakeoffLine): string {
   const changes = [
-    ...(hasOwnPrice(line) ? [`Your price: ${moneyOrDash(worked.unitPrice)}`] : []),
-    ...(hasOwnCoverage(line) ? ['Coverage changed for this job'] : []),
+    hasOwnPrice(line) && `Your price: ${moneyOrDash(unitPrice)}`,
+    hasOwnCoverage(line) && 'Coverage changed for this job',
   ];
+  return changes.filter(Boolean).join(' · ');
+}
+
+function LineWorking({ productId }: { productId: string }): ReactElement {
+  const worked = useLine(productId, (whole) => whole);
+  const changes = changesOf(worked);
   return (
-    <View className="gap-2 p-3">
-      <CoatChoice line={line} />
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Txt look="amount">{`${showQuantity(worked)} · ${moneyOrDash(worked.cost)}`}</Txt>
-          <Txt look="detail" ink="muted">
-            {showWorking(worked, takeoffOf(estimate).area)}
-          </Txt>
-          {changes.length > 0 && (
-            <Txt look="tag" ink="amber">
-              {changes.join(' · ')}
-            </Txt>
-          )}
-        </View>
-        <IconButton label={`Edit ${line.product.name}`} icon="create-outline" kind="secondary" onPress={onEdit} />
-      </View>
+    <View className="flex-1">
+      <Txt look="amount">{showQuantityAndCost(worked)}</Txt>
+      <Txt look="detail" ink="muted">
+        {showWorking(worked)}
+      </Txt>
+      {changes ? (
+        <Txt look="tag" ink="amber">
+          {changes}
+        </Txt>
+      ) : null}
     </View>
   );
 }
 
-type Props = { category: ProductCategory; estimate: Estimate; problems: Problems; onEdit: (productId: string) => void };
+function ProductRow({ product, onEdit }: RowProps): ReactElement {
+  const kept = useDraft((estimate) => workedLineOf(estimate, product.id)?.line.product);
+  const unreadable = useLine(product.id, lineProblem);
+  const [refusedWith, setRefusedWith] = useState<Line[]>();
+  const isRefused = useDraft((estimate) => estimate.lines === refusedWith);
+  const shown = kept ?? product;
+  const problem = isRefused ? `An estimate holds ${MOST_ENTRIES} products at most` : unreadable;
 
-export function ProductPicker({ category, estimate, problems, onEdit }: Props): ReactElement {
-  const isAttempted = useAttempted();
-  const offered = useOffered().filter((product) => product.category === category);
-  const { lines } = estimate;
-  const picked = new Map(takeoffOf(estimate).lines.map((worked) => [worked.line.product.id, worked]));
-  // A product that has been retired or removed stays for as long as this estimate uses it.
-  const kept = lines
-    .map(({ product }) => product)
-    .filter((product) => product.category === category && !offered.some(({ id }) => id === product.id));
-  const [refusedId, setRefusedId] = useState<string>();
-  const missing = isAttempted && problems[category];
-
-  function toggle(product: Offered): void {
-    const changed = picked.has(product.id) ? linesWithout(lines, product.id) : linesWith(lines, product);
-    setRefusedId(changed.length > MOST_ENTRIES ? product.id : undefined);
-    if (changed.length <= MOST_ENTRIES) editDraft({ lines: changed });
-  }
-
-  function draw(product: Offered): ReactElement {
-    const worked = picked.get(product.id);
-    const shown = worked?.line.product ?? product;
-    const problem =
-      refusedId === product.id ? `An estimate holds ${MOST_ENTRIES} products at most` : problems[`line:${product.id}`];
-    return (
-      <View key={product.id} className="gap-1.5">
-        <PickRow
-          icon={CATEGORY_ICONS[category]}
-          name={shown.name}
-          detail={`${describeProduct(shown)}${shown.custom ? ' · custom' : ''}`}
-          isPicked={worked !== undefined}
-          onToggle={() => toggle(product)}
-        >
-          {worked && <PickedLine worked={worked} estimate={estimate} onEdit={() => onEdit(product.id)} />}
-        </PickRow>
-        {problem && <PickerProblem name={`line:${product.id}`} problem={problem} />}
-      </View>
-    );
+  function toggle(): void {
+    const { lines } = openDraft();
+    const changed = kept ? linesWithout(lines, product.id) : linesWith(lines, product);
+    if (changed.length > MOST_ENTRIES) setRefusedWith(lines);
+    else editDraft({ lines: changed });
   }
 
   return (
+    <View className="gap-1.5">
+      <PickRow
+        icon={CATEGORY_ICONS[product.category]}
+        name={shown.name}
+        detail={`${describeProduct(shown)}${shown.custom ? ' · custom' : ''}`}
+        isPicked={kept !== undefined}
+        onToggle={toggle}
+      >
+        {kept && (
+          <View className="gap-2 p-3">
+            <CoatChoice productId={product.id} />
+            <View className="flex-row items-center gap-2">
+              <LineWorking productId={product.id} />
+              <IconButton
+                label={`Edit ${kept.name}`}
+                icon="create-outline"
+                kind="secondary"
+                onPress={() => onEdit(product.id)}
+              />
+            </View>
+          </View>
+        )}
+      </PickRow>
+      {problem && <PickerProblem name={`line:${product.id}`} problem={problem} />}
+    </View>
+  );
+}
+
+export function usePicked(category: ProductCategory): Offered[] {
+  return useDraftList(({ lines }) => lines.flatMap(({ product }) => (product.category === category ? product : [])));
+}
+
+export function ProductPicker({
+  category,
+  onEdit,
+}: Pick<RowProps, 'onEdit'> & { category: ProductCategory }): ReactElement {
+  const isAttempted = useAttempted();
+  const offered = useOffered().filter((product) => product.category === category);
+  const picked = usePicked(category);
+  const missing = useDraft((estimate) => missingMixes(estimate)[category]);
+  // A product that has been retired or removed stays for as long as this estimate uses it.
+  const kept = picked.filter((product) => !offered.some(({ id }) => id === product.id));
+  return (
     <View className="gap-2">
-      {missing && <PickerProblem name={category} problem={missing} />}
+      {isAttempted && missing && <PickerProblem name={category} problem={missing} />}
       <Shortlist
         items={[...kept, ...offered]}
         searchLabel={`Search ${CATEGORY_LABELS[category].toLowerCase()}`}
         search={productsMatching}
         most={12}
-        isKept={({ id }) => picked.has(id)}
-        draw={draw}
+        isKept={(product) => picked.some(({ id }) => id === product.id)}
+        draw={(product) => <ProductRow key={product.id} product={product} onEdit={onEdit} />}
       />
     </View>
   );

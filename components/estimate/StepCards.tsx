@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { figuresOf, moneyOrDash } from '@/domain/estimate/figures';
+import { figuresOf } from '@/domain/estimate/figures';
+import { moneyOrDash } from '@/domain/numbers';
 import { JOB_TYPE_LABELS } from '@/domain/estimate/schema';
 import type { EstimateStep } from '@/domain/estimate/steps';
 import { showQuantity, takeoffOf } from '@/domain/estimate/takeoff';

@@ -1,16 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  BID_FIELDS,
-  figuresOf,
-  moneyOrDash,
-  perSquareFoot,
-  percentOf,
-  percentOrDash,
-  type Figures,
-} from '@/domain/estimate/figures';
+import { BID_FIELDS, figuresOf, perSquareFoot, percentOf, type Figures } from '@/domain/estimate/figures';
 import { priceForMargin } from '@/domain/estimate/targetMargin';
-import { showMoney } from '@/domain/numbers';
+import { moneyOrDash, percentOrDash, showMoney } from '@/domain/numbers';
 import { editDraft } from '@/hooks/editDraft';
 import { useDraft } from '@/hooks/useDraft';
 import { Button } from '../common/Button';

@@ -1,16 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { productsMatching } from '@/domain/catalog/offered';
-import {
-  EMPTY_ORDER,
-  orderLineOf,
-  orderProblems,
-  readQuantity,
-  withLine,
-  type Order,
-  type OrderLine,
-} from '@/domain/order';
-import { showCount } from '@/domain/units';
+import { EMPTY_ORDER, orderLineOf, orderProblems, type Order, type OrderLine } from '@/domain/order';
 import { openPreview } from '@/hooks/mailRoutes';
 import { useCatalogNote, useOffered } from '@/hooks/useOffered';
 import { Button } from '../common/Button';
@@ -22,13 +12,13 @@ import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { ProblemText } from '../common/ProblemText';
 import { Shortlist } from '../common/Shortlist';
-import { Stepper } from '../common/Stepper';
 import { Txt } from '../common/Txt';
+import { OrderRow, type ChangeOrder } from './OrderRow';
 
 type Props = {
   header: ReactElement;
   order?: Order;
-  onChange: (change: (order: Order) => Order) => void;
+  onChange: ChangeOrder;
   children?: ReactNode;
 };
 
@@ -44,30 +34,7 @@ export function OrderEditor({ header, order, onChange, children }: Props): React
   const retired =
     order?.lines.filter((line) => line.needed === undefined && !offered.some(({ id }) => id === line.productId)) ?? [];
 
-  function draw(line: OrderLine): ReactElement {
-    const { value, problem } = readQuantity(line);
-    const detail = line.needed ? `The job needs ${showCount(line.needed, line.unit)}` : `By the ${line.unit}`;
-    return (
-      <View key={line.productId} className="gap-1">
-        <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="grow basis-24">
-            <Txt look="name">{line.name}</Txt>
-            <Txt look="detail" ink="muted">
-              {detail}
-            </Txt>
-          </View>
-          <Stepper
-            name={`line:${line.productId}`}
-            of={line.name}
-            text={line.quantity}
-            count={value?.toNumber()}
-            onChange={(quantity) => onChange((current) => withLine(current, { ...line, quantity }))}
-          />
-        </View>
-        {problem && <ProblemText problem={problem} />}
-      </View>
-    );
-  }
+  const draw = (line: OrderLine): ReactElement => <OrderRow key={line.productId} {...line} onChange={onChange} />;
 
   const catalog = (
     <Shortlist

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { showInstant } from '@/domain/dates';
 import { orderTitle, type Order } from '@/domain/order';
 import { foldForSearch, matcherFor } from '@/domain/text';
@@ -35,17 +36,25 @@ function sentOrderCard(order: Order): ReactElement {
   );
 }
 
+function SentOrders(): ReactElement {
+  const sent = orders.useStore(useShallow(({ items }) => items.filter((order) => order.sent)));
+  return (
+    <>
+      {sent.length > 0 && <GroupLabel>Sent orders</GroupLabel>}
+      <Shortlist items={sent} searchLabel="Search sent orders" search={ordersMatching} most={20} draw={sentOrderCard} />
+    </>
+  );
+}
+
 export function StockingScreen(): ReactElement {
-  const all = orders.useStore(({ items }) => items);
-  const sent = all.filter((order) => order.sent);
+  const order = orders.useStore(({ items }) => unsentStockingOrder(items));
   return (
     <OrderEditor
       header={<PageHeader topLevel title="Stocking Order" subtitle="A request that the supplier confirms by phone" />}
-      order={unsentStockingOrder(all)}
+      order={order}
       onChange={changeStockingOrder}
     >
-      {sent.length > 0 && <GroupLabel>Sent orders</GroupLabel>}
-      <Shortlist items={sent} searchLabel="Search sent orders" search={ordersMatching} most={20} draw={sentOrderCard} />
+      <SentOrders />
     </OrderEditor>
   );
 }

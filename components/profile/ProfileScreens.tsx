@@ -1,43 +1,35 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ProfileForm } from '@/domain/profile';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { readProfile, type ProfileForm } from '@/domain/profile';
+import { editProfile, profileForm, saveProfile, useProfileForm } from '@/hooks/profileForm';
+import { savedProfile, typedProfile } from '@/stores/records';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Field, type FieldProps } from '../common/Field';
+import { Field, type BoundFieldProps } from '../common/Field';
 import { Form, useForm } from '../common/Form';
 import { GlyphSquare } from '../common/Glyph';
 import { Page } from '../common/Page';
 import { PageHeader, goBack } from '../common/PageHeader';
 
-function ProfileEditor({
-  header,
-  onSaved,
-  onSkip,
-}: {
-  header: ReactElement;
-  onSaved: () => void;
-  onSkip?: () => void;
-}): ReactElement {
-  const { form, problems, hasUnsavedChanges, change, discard, save } = useProfileForm();
+function ProfileField({ name, ...rest }: BoundFieldProps<keyof ProfileForm>): ReactElement {
+  const value = useProfileForm((form) => form[name]);
+  const problem = useProfileForm((form) => readProfile(form).problems[name]);
+  return <Field {...rest} name={name} value={value} problem={problem} onChange={(text) => editProfile(name, text)} />;
+}
+
+type Props = { header: ReactElement; onSaved: () => void; onSkip?: () => void };
+
+function ProfileEditor({ header, onSaved, onSkip }: Props): ReactElement {
   const handle = useForm();
-  const field = (name: keyof ProfileForm, label: string, extra: Partial<FieldProps> = {}): ReactElement => (
-    <Field
-      name={name}
-      label={label}
-      value={form[name]}
-      problem={problems[name]}
-      onChange={(text) => change(name, text)}
-      {...extra}
-    />
-  );
+  const isSaved = savedProfile.useStore(({ value }) => value !== undefined);
+  const isChanged = typedProfile.useStore(({ value }) => value !== undefined);
   async function submit(): Promise<void> {
-    if (handle.passes(problems) && (await save())) onSaved();
+    if (handle.passes(readProfile(profileForm()).problems) && (await saveProfile())) onSaved();
   }
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       {onSkip && <Button label="Later" kind="plain" onPress={onSkip} />}
-      {hasUnsavedChanges && <Button label="Discard changes" kind="plain" onPress={discard} />}
+      {isSaved && isChanged && <Button label="Discard changes" kind="plain" onPress={typedProfile.clear} />}
       <Button label="Save profile" className="grow" onPress={submit} />
     </View>
   );
@@ -45,24 +37,28 @@ function ProfileEditor({
     <Page header={header} footer={footer}>
       <Form handle={handle}>
         <Card title="Your company">
-          {field('companyName', 'Company name', { keypad: 'name' })}
-          {field('contactName', 'Contact name', { keypad: 'name' })}
-          {field('phone', 'Phone', { keypad: 'phone' })}
-          {field('email', 'Email', { keypad: 'email' })}
-          {field('address', 'Address', { keypad: 'name' })}
-          {field('license', 'License number', { keypad: 'code', optional: true })}
+          <ProfileField name="companyName" label="Company name" keypad="name" />
+          <ProfileField name="contactName" label="Contact name" keypad="name" />
+          <ProfileField name="phone" label="Phone" keypad="phone" />
+          <ProfileField name="email" label="Email" keypad="email" />
+          <ProfileField name="address" label="Address" keypad="name" />
+          <ProfileField name="license" label="License number" keypad="code" optional />
         </Card>
         <Card title="Estimates and orders">
-          {field('disclaimer', 'Disclaimer', {
-            keypad: 'long',
-            hint: 'Ends every estimate. Change it to suit your work.',
-          })}
-          {field('validDays', 'Estimates are valid for', { keypad: 'whole', suffix: 'days' })}
-          {field('distributorEmail', 'Distributor email', {
-            keypad: 'email',
-            optional: true,
-            hint: 'Orders go here in place of the supplier.',
-          })}
+          <ProfileField
+            name="disclaimer"
+            label="Disclaimer"
+            keypad="long"
+            hint="Ends every estimate. Change it to suit your work."
+          />
+          <ProfileField name="validDays" label="Estimates are valid for" keypad="whole" suffix="days" />
+          <ProfileField
+            name="distributorEmail"
+            label="Distributor email"
+            keypad="email"
+            optional
+            hint="Orders go here in place of the supplier."
+          />
         </Card>
       </Form>
     </Page>

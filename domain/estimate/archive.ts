@@ -1,18 +1,12 @@
+import { remembered } from '../remembered';
 import { foldForSearch, matcherFor } from '../text';
 import { readLabor } from './figures';
 import type { Estimate, EstimateStatus } from './schema';
 
 // Folding costs far more than matching, so it is done once for each estimate and not for each search.
-const folded = new WeakMap<Estimate, string>();
-
-export function searchTextOf(estimate: Estimate): string {
-  let text = folded.get(estimate);
-  if (text === undefined) {
-    text = foldForSearch(`${estimate.customerName}\n${estimate.customerAddress}\n${estimate.jobNumber}`);
-    folded.set(estimate, text);
-  }
-  return text;
-}
+export const searchTextOf = remembered(({ customerName, customerAddress, jobNumber }: Estimate): string =>
+  foldForSearch(`${customerName}\n${customerAddress}\n${jobNumber}`),
+);
 
 export function searchArchive(archive: Estimate[], query: string, status?: EstimateStatus): Estimate[] {
   const matches = matcherFor(query);

@@ -1,6 +1,7 @@
 import Big from 'big.js';
-import { divider, NUMBER_RULES, readNumber, showMoney, showPercent } from '../numbers';
+import { divider, NUMBER_RULES, readNumber, showMoney } from '../numbers';
 import type { Reading } from '../reading';
+import { remembered } from '../remembered';
 import type { Estimate } from './schema';
 import { takeoffOf } from './takeoff';
 
@@ -78,7 +79,7 @@ function bandOf(profit: Big, margin: Big): MarginBand {
   return margin.gt(AMBER_UP_TO) ? 'green' : 'amber';
 }
 
-function workOut(estimate: Estimate): Figures {
+export const figuresOf = remembered((estimate: Estimate): Figures => {
   const { area, cost: material } = takeoffOf(estimate);
   const labor = laborOf(estimate);
   const cost = material && labor?.plus(material);
@@ -86,24 +87,7 @@ function workOut(estimate: Estimate): Figures {
   const profit = cost && bid?.minus(cost);
   const margin = percentOf(profit, bid);
   return { area, material, labor, cost, bid, profit, margin, band: profit && margin && bandOf(profit, margin) };
-}
-
-// Each figure on screen asks for itself, so one keystroke's answer is kept for the rest.
-const known = new WeakMap<Estimate, Figures>();
-
-export function figuresOf(estimate: Estimate): Figures {
-  const figures = known.get(estimate) ?? workOut(estimate);
-  known.set(estimate, figures);
-  return figures;
-}
-
-export function moneyOrDash(amount?: Big): string {
-  return amount ? showMoney(amount) : '—';
-}
-
-export function percentOrDash(percent?: Big): string {
-  return percent ? showPercent(percent) : '—';
-}
+});
 
 /** What to ask before a customer sees a bid of 0 or one that loses money. */
 export function bidWarning({ bid, profit }: Figures): { title: string; message: string } | undefined {

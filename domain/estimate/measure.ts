@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { divider, NUMBER_RULES, readNumber, sumOf } from '../numbers';
 import { accepted, firstProblem, refused, type Problems, type Reading } from '../reading';
+import { remembered } from '../remembered';
 import { readText } from '../text';
 import { showArea } from '../units';
 import type { MeasuredSection, Shape } from './schema';
@@ -49,7 +50,7 @@ export const SHAPE_RULES: Record<Shape, ShapeRule> = {
 };
 
 /** The section's area, to the hundredth of a square foot, or the problems of its fields. */
-export function measureSection(section: MeasuredSection): { area?: Big; problems: Problems } {
+export const measureSection = remembered((section: MeasuredSection): { area?: Big; problems: Problems } => {
   const { dimensions, squareInches } = SHAPE_RULES[section.shape];
   const problems: Problems = { name: readText(section.name).problem };
   const sizes = new Map<string, Big>();
@@ -71,10 +72,10 @@ export function measureSection(section: MeasuredSection): { area?: Big; problems
       SQUARE_INCHES_IN_A_SQUARE_FOOT,
     ),
   };
-}
+});
 
 /** The area that the sections leave. Null while one of them is unfinished. */
-export function measuredTotal(sections: MeasuredSection[]): Reading<Big | null> {
+export const measuredTotal = remembered((sections: MeasuredSection[]): Reading<Big | null> => {
   const added: Big[] = [];
   const cut: Big[] = [];
   for (const section of sections) {
@@ -89,4 +90,4 @@ export function measuredTotal(sections: MeasuredSection[]): Reading<Big | null> 
   }
   const { problem } = readNumber(total.toFixed(), NUMBER_RULES.area);
   return problem ? refused(`The total is ${showArea(total)}. ${problem}`) : accepted(total);
-}
+});

@@ -1,3 +1,4 @@
+import type { ProductCategory } from '../catalog/schemas';
 import { NUMBER_RULES, readNumber } from '../numbers';
 import { firstProblem, type Problems } from '../reading';
 import { LONG_TEXT_LIMIT, readEmail, readPhone, readText } from '../text';
@@ -5,7 +6,7 @@ import { readDeposit } from './deposit';
 import { BID_FIELDS, LABOR_FIELDS, readBidAmount, readLabor, type LaborField } from './figures';
 import { hasUnconfirmedNumber, jobNumberProblem } from './jobNumber';
 import type { Estimate } from './schema';
-import { takeoffOf } from './takeoff';
+import { takeoffOf, type TakeoffLine } from './takeoff';
 
 export const ESTIMATE_STEPS = ['job', 'mixes', 'labor', 'pricing'] as const;
 export type EstimateStep = (typeof ESTIMATE_STEPS)[number];
@@ -50,19 +51,25 @@ const PRICING_CHECKS = {
 export const FIELD_CHECKS: Record<TypedField, Check> = { ...JOB_CHECKS, ...LABOR_CHECKS, ...PRICING_CHECKS };
 export type TypedField = keyof typeof JOB_CHECKS | LaborField | keyof typeof PRICING_CHECKS;
 
-/** By category for a missing mix, and by `line:` and the product's id for a line that cannot be read. */
-function mixProblems(estimate: Estimate): Problems {
-  const has = (category: string): boolean => estimate.lines.some((line) => line.product.category === category);
-  const problems: Problems = {
-    scratch: estimate.jobType === 'vertical' && !has('scratch') ? 'Select a scratch coat mix' : undefined,
+const LINE_FIELD_LABELS = { unitPrice: 'Unit price', coverage: 'Coverage', quantity: 'Quantity' };
+
+export function lineProblem({ problems }: TakeoffLine): string | undefined {
+  const field = firstProblem(problems);
+  return field && `${LINE_FIELD_LABELS[field]}: ${problems[field]}`;
+}
+
+export function missingMixes({ jobType, lines }: Estimate): Problems<ProductCategory> {
+  const has = (category: ProductCategory): boolean => lines.some((line) => line.product.category === category);
+  return {
+    scratch: jobType === 'vertical' && !has('scratch') ? 'Select a scratch coat mix' : undefined,
     overlay: has('overlay') ? undefined : 'Select at least one overlay mix',
   };
-  for (const { line, problems: own } of takeoffOf(estimate).lines) {
-    const field = firstProblem(own);
-    const label = field && { unitPrice: 'Unit price', coverage: 'Coverage', quantity: 'Quantity' }[field];
-    problems[`line:${line.product.id}`] = field && `${label}: ${own[field]}`;
-  }
-  return problems;
+}
+
+/** By category for a missing mix, and by `line:` and the product's id for a line that cannot be read. */
+function mixProblems(estimate: Estimate): Problems {
+  const lines = takeoffOf(estimate).lines.map((worked) => [`line:${worked.line.product.id}`, lineProblem(worked)]);
+  return { ...missingMixes(estimate), ...Object.fromEntries(lines) };
 }
 
 export function stepProblems(step: EstimateStep, estimate: Estimate, archive: Estimate[]): Problems {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
-import { divider, NUMBER_RULES, readNumber, showNumber, sumOf } from '../numbers';
+import { divider, moneyOrDash, NUMBER_RULES, readNumber, showNumber, sumOf } from '../numbers';
 import { accepted, type Problems, type Reading } from '../reading';
+import { remembered } from '../remembered';
 import { showArea, showCount } from '../units';
 import type { Estimate, Line } from './schema';
 
@@ -10,6 +11,7 @@ const divideUp = divider(0, Big.roundUp);
 /** One line worked out. A figure is absent when something that it depends on cannot be read. */
 export type TakeoffLine = {
   line: Line;
+  area?: Big;
   unitPrice?: Big;
   coverage?: Big;
   units?: Big;
@@ -32,7 +34,7 @@ function totalOf(values: (Big | undefined)[]): Big | undefined {
   return values.length > 0 && values.every((value) => value !== undefined) ? sumOf(values) : undefined;
 }
 
-function takeOffLine(line: Line, area?: Big, overlayUnits?: Big): TakeoffLine {
+const takeOffLine = remembered((line: Line, area: Big | undefined, overlayUnits: Big | undefined): TakeoffLine => {
   const price = priceOf(line);
   const coverage = line.basis === 'area' ? coverageOf(line) : undefined;
   const quantity = line.basis === 'typed' ? readNumber(line.quantity, NUMBER_RULES.quantity) : undefined;
@@ -43,40 +45,43 @@ function takeOffLine(line: Line, area?: Big, overlayUnits?: Big): TakeoffLine {
   }[line.basis];
   return {
     line,
+    area,
     unitPrice: price.value,
     coverage: coverage?.value,
     units,
     cost: price.value && units?.times(price.value),
     problems: { unitPrice: price.problem, coverage: coverage?.problem, quantity: quantity?.problem },
   };
-}
+});
 
-function workOut(lines: Line[], areaText: string): Takeoff {
+const takeOffLines = remembered((lines: Line[], areaText: string): Takeoff => {
   const area = readNumber(areaText, NUMBER_RULES.area).value;
   const overlays = lines.filter((line) => line.product.category === 'overlay');
-  const overlayUnits = totalOf(overlays.map((line) => takeOffLine(line, area).units));
-  const worked = lines.map((line) => takeOffLine(line, area, overlayUnits));
+  const overlayUnits = totalOf(overlays.map((line) => takeOffLine(line, area, undefined).units));
+  const worked = lines.map((line) => takeOffLine(line, area, line.basis === 'bags' ? overlayUnits : undefined));
   return { area, lines: worked, cost: totalOf(worked.map((line) => line.cost)) };
-}
-
-// Kept for each list of lines, so that typing a price costs the same with 50 lines as with one.
-const known = new WeakMap<Line[], { area: string; takeoff: Takeoff }>();
+});
 
 export function takeoffOf({ lines, area }: Pick<Estimate, 'lines' | 'area'>): Takeoff {
-  const earlier = known.get(lines);
-  if (earlier?.area === area) return earlier.takeoff;
-  const takeoff = workOut(lines, area);
-  known.set(lines, { area, takeoff });
-  return takeoff;
+  return takeOffLines(lines, area);
+}
+
+export function workedLineOf(estimate: Estimate, productId: string): TakeoffLine | undefined {
+  return takeoffOf(estimate).lines.find(({ line }) => line.product.id === productId);
 }
 
 export function showQuantity({ units, line }: TakeoffLine): string {
   return units ? showCount(units, line.product.unit) : '—';
 }
 
+/** "22 bags · $880.00" */
+export function showQuantityAndCost(worked: TakeoffLine): string {
+  return `${showQuantity(worked)} · ${moneyOrDash(worked.cost)}`;
+}
+
 /** "500 sq ft × 2 coats ÷ 50 + 10% = 22 bags" */
-export function showWorking(worked: TakeoffLine, area?: Big): string {
-  const { line, coverage } = worked;
+export function showWorking(worked: TakeoffLine): string {
+  const { line, area, coverage } = worked;
   const result = showQuantity(worked);
   if (line.basis === 'typed') return `Typed quantity: ${result}`;
   if (line.basis === 'bags') return `One for each bag of overlay = ${result}`;
