@@ -1,3 +1,4 @@
+import { startTransition, useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Estimate } from '@/domain/estimate/schema';
 import { useDraftStore } from '@/stores/draft';
@@ -14,6 +15,18 @@ export function useDraft<Part>(pick: (estimate: Estimate) => Part): Part {
 /** A list made from the open estimate. The caller redraws only when its items change. */
 export function useDraftList<Item>(pick: (estimate: Estimate) => Item[]): Item[] {
   return useDraft(useShallow(pick));
+}
+
+/** The open estimate for a picture, which is drawn just after the figures so that it never holds them up. */
+export function useDraftAfterFigures(): Estimate {
+  const [drawn, setDrawn] = useState(openDraft);
+  useEffect(() => {
+    const follow = ({ estimate }: { estimate?: Estimate }): void =>
+      estimate && startTransition(() => setDrawn(estimate));
+    follow(useDraftStore.getState());
+    return useDraftStore.subscribe(follow);
+  }, []);
+  return drawn;
 }
 
 /** The open estimate as it stands, for event handlers. */

@@ -7,14 +7,16 @@ export type ReadoutProps = {
   ink?: Ink;
   className?: string;
   testID?: string;
-  /** Asks for more room once the text is very long, for a place that can wrap to give it. */
+  /** The longest text that is usual here. Up to that, a browser sets all text at one size. */
+  usual?: string;
+  /** Asks for more room when the text is far longer, for a place that can wrap to give it. */
   spreads?: boolean;
 };
 
 /** One line that changes with each key. It shrinks to fit its place, so that nothing around it moves. */
-export function Readout({ text, spreads: _, ...rest }: ReadoutProps): ReactElement {
+export function Readout({ text, look, ink, className, testID }: ReadoutProps): ReactElement {
   return (
-    <Txt numberOfLines={1} adjustsFontSizeToFit {...rest}>
+    <Txt look={look} ink={ink} className={className} testID={testID} numberOfLines={1} adjustsFontSizeToFit>
       {text}
     </Txt>
   );

@@ -2,8 +2,8 @@ import type { CSSProperties, ReactElement } from 'react';
 import type { ReadoutProps } from './Readout';
 import { lettering } from './Txt';
 
-/** Figures from a million dollars up are wider than this. */
-const USUAL_EMS = 7;
+/** Past this many ems, the smallest readable type no longer fits in a third of a phone's card. */
+const SPREADS_FROM = 7;
 
 /** The text's width at most, going by Inter's heaviest tabular set. */
 function emsOf(text: string): number {
@@ -12,15 +12,17 @@ function emsOf(text: string): number {
 }
 
 // Plain elements, because this is the path from key to figure. The middle one is laid out apart from the page.
-export function Readout({ text, look, ink = 'title', className = '', testID, spreads }: ReadoutProps): ReactElement {
+export function Readout(props: ReadoutProps): ReactElement {
+  const { text, look, ink = 'title', className = '', testID, usual = '', spreads } = props;
   const set = lettering(look, ink);
-  const ems = emsOf(text);
+  const ems = emsOf(text.length > usual.length ? text : usual);
+  const minWidth = spreads && ems > SPREADS_FROM ? `${ems * 0.75}rem` : 0;
   return (
     <div
-      className={`${set.className} ${className}`}
-      style={{ ...(set.style as CSSProperties), minWidth: spreads && ems > USUAL_EMS ? `${ems * 0.75}rem` : 0 }}
+      className={`[container-type:inline-size] ${set.className} ${className}`}
+      style={{ ...(set.style as CSSProperties), minWidth }}
     >
-      <div className="h-[1lh] whitespace-nowrap [contain:size_layout] [container-type:inline-size]">
+      <div className="h-[1lh] whitespace-nowrap [contain:size_layout]">
         <span data-testid={testID} style={{ fontSize: `min(1em, 100cqw / ${ems})` }}>
           {text}
         </span>

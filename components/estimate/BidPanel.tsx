@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BID_FIELDS, figuresOf, perSquareFoot, type Figures } from '@/domain/estimate/figures';
+import { BID_FIELDS, figuresOf, perSquareFoot } from '@/domain/estimate/figures';
 import { moneyOrDash } from '@/domain/numbers';
 import { showArea } from '@/domain/units';
 import { editDraft } from '@/hooks/editDraft';
@@ -19,11 +19,28 @@ const BID_MODES = [
   { value: 'flat', label: 'Flat fee' },
 ] as const;
 
+/** The bid as the other way of bidding would put it. */
+function Equivalent(): ReactElement {
+  const text = useDraft((estimate) => {
+    const { bid, area } = figuresOf(estimate);
+    return estimate.bidMode === 'flat'
+      ? `${moneyOrDash(perSquareFoot(bid, area))} per sq ft`
+      : `for ${area ? showArea(area) : '—'}`;
+  });
+  return <Readout look="small" ink="card" usual="$99.99 per sq ft" text={text} />;
+}
+
 function Profit(): ReactElement {
   const isLoss = useDraft((estimate) => figuresOf(estimate).profit?.lt(0));
   return (
     <>
-      <Readout look="caps" ink={isLoss ? 'red' : 'slate'} className="w-[3.25rem]" text={isLoss ? 'Loss' : 'Profit'} />
+      <Readout
+        look="caps"
+        usual="Profit"
+        ink={isLoss ? 'red' : 'slate'}
+        className="w-[3.25rem]"
+        text={isLoss ? 'Loss' : 'Profit'}
+      />
       <LiveFigure
         testID="figure-profit"
         look="figure"
@@ -38,8 +55,6 @@ function Profit(): ReactElement {
 export function BidPanel(): ReactElement {
   const mode = useDraft((estimate) => estimate.bidMode);
   const isFlat = mode === 'flat';
-  const equivalent = ({ bid, area }: Figures): string =>
-    isFlat ? `${moneyOrDash(perSquareFoot(bid, area))} per sq ft` : `for ${area ? showArea(area) : '—'}`;
   return (
     <Card>
       <Segments label="Bid by" choices={BID_MODES} value={mode} onChange={(bidMode) => editDraft({ bidMode })} />
@@ -57,7 +72,7 @@ export function BidPanel(): ReactElement {
               Bid price
             </Txt>
             <LiveFigure testID="figure-bid" look="hero" ink="card" show={({ bid }) => moneyOrDash(bid)} />
-            <LiveFigure look="small" ink="card" show={equivalent} />
+            <Equivalent />
           </View>
           <View className="flex-row flex-wrap items-center px-1">
             <Profit />

@@ -9,7 +9,7 @@ type Show = (figures: Figures) => string;
 
 /** One figure that follows the keys. It is its own component so that a keystroke redraws only text that changed. */
 export function LiveFigure({ show, ...rest }: Omit<ReadoutProps, 'text'> & { show: Show }): ReactElement {
-  return <Readout {...rest} text={useDraft((estimate) => show(figuresOf(estimate)))} />;
+  return <Readout usual="$99,999.99" {...rest} text={useDraft((estimate) => show(figuresOf(estimate)))} />;
 }
 
 export function LiveStrip({ figures }: { figures: { label: string; show: Show; testID?: string }[] }): ReactElement {

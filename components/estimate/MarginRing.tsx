@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { palette } from '@/constants/tokens';
 import { figuresOf } from '@/domain/estimate/figures';
 import { percentOrDash } from '@/domain/numbers';
-import { useDraft } from '@/hooks/useDraft';
+import { useDraft, useDraftAfterFigures } from '@/hooks/useDraft';
 import { Bulkhead } from '../common/Bulkhead';
 import { Readout } from '../common/Readout';
 import { LiveFigure } from './LiveFigure';
@@ -16,9 +16,9 @@ const AROUND = 2 * Math.PI * TRACK.r;
 const useBand = () => useDraft((estimate) => figuresOf(estimate).band);
 
 function Arc(): ReactElement | null {
-  const band = useBand();
-  const share = useDraft((estimate) => Math.min(Math.abs(figuresOf(estimate).margin?.toNumber() ?? 0), 100) / 100);
-  if (!band) return null;
+  const { margin, band } = figuresOf(useDraftAfterFigures());
+  if (!margin || !band) return null;
+  const share = Math.min(margin.abs().toNumber(), 100) / 100;
   return (
     <Circle
       {...TRACK}
@@ -35,6 +35,7 @@ function Percentage(): ReactElement {
     <LiveFigure
       testID="figure-margin"
       look="amount"
+      usual="-99.9%"
       ink={useBand()}
       className="text-center"
       show={({ margin }) => percentOrDash(margin)}
@@ -44,7 +45,15 @@ function Percentage(): ReactElement {
 
 function BandWord(): ReactElement {
   const band = useBand();
-  return <Readout look="tag" ink={band ?? 'muted'} className="text-center" text={band ? BAND_WORDS[band] : 'Margin'} />;
+  return (
+    <Readout
+      look="tag"
+      usual={BAND_WORDS.green}
+      ink={band ?? 'muted'}
+      className="text-center"
+      text={band ? BAND_WORDS[band] : 'Margin'}
+    />
+  );
 }
 
 export function MarginRing(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { figuresOf } from '@/domain/estimate/figures';
-import { useDraft } from '@/hooks/useDraft';
+import { useDraftAfterFigures } from '@/hooks/useDraft';
 import { Bulkhead } from '../common/Bulkhead';
 import { Txt } from '../common/Txt';
 
@@ -11,9 +11,15 @@ const PARTS = [
   ['profit', 'Profit', 'bg-green'],
 ] as const;
 
-function Part({ name, fill }: { name: (typeof PARTS)[number][0]; fill: string }): ReactElement {
-  const amount = useDraft((estimate) => Math.max(figuresOf(estimate)[name]?.toNumber() ?? 0, 0));
-  return <View className={fill} style={{ flexGrow: amount }} />;
+function Parts(): ReactElement {
+  const figures = figuresOf(useDraftAfterFigures());
+  return (
+    <View className="flex-1 flex-row">
+      {PARTS.map(([name, , fill]) => (
+        <View key={name} className={fill} style={{ flexGrow: Math.max(figures[name]?.toNumber() ?? 0, 0) }} />
+      ))}
+    </View>
+  );
 }
 
 /** Where the bid goes. The figures beside it say the same to a screen reader. */
@@ -21,11 +27,7 @@ export function SplitBar(): ReactElement {
   return (
     <View className="gap-3" aria-hidden>
       <Bulkhead className="h-2.5 overflow-hidden rounded-full bg-inset">
-        <View className="flex-1 flex-row">
-          {PARTS.map(([name, , fill]) => (
-            <Part key={name} name={name} fill={fill} />
-          ))}
-        </View>
+        <Parts />
       </Bulkhead>
       <View className="flex-row flex-wrap justify-center gap-x-4">
         {PARTS.map(([name, label, fill]) => (
