@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import once from 'lodash/once';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
@@ -42,7 +43,9 @@ export async function refreshFeed<Name extends FeedName>(name: Name): Promise<bo
   await readCaches();
   const call = ++callCount;
   const reply = await catalogCalls[name]().catch(() => undefined);
-  const data = FEED_SCHEMAS[name].safeParse(reply).data;
+  const held = useCatalog.getState()[name].data;
+  // The usual reply is the one already held, which needs neither checking nor redrawing.
+  const data = isEqual(reply, held) ? held : FEED_SCHEMAS[name].safeParse(reply).data;
   // A slow call must not undo what a later one found.
   if (call > (lastEnded[name] ?? 0)) {
     lastEnded[name] = call;

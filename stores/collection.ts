@@ -4,13 +4,15 @@ import type { StoredRecord } from '@/domain/stamp';
 import { unseal } from '@/services/storage/envelope';
 import { watchOtherTabs } from '@/services/storage/otherTabs';
 import { readRecords } from '@/services/storage/records';
-import { erase, persist, store, valueOrReport } from './storageHealth';
+import { erase, persist, store, useStorageHealth, valueOrReport } from './storageHealth';
 
 export type Collection<T> = {
   /** Newest first. */
   useStore: UseBoundStore<StoreApi<{ items: T[] }>>;
   all: () => T[];
   find: (id: string | undefined) => T | undefined;
+  /** The device holds a record of this id that cannot be opened. */
+  isUnreadable: (id: string) => boolean;
   /** Rejects when the device cannot be read. */
   load: () => Promise<void>;
   /** Shows the record at once, and answers whether it was stored. */
@@ -59,6 +61,7 @@ export function createCollection<T extends StoredRecord>(
     useStore,
     all,
     find: (id) => all().find((record) => record.id === id),
+    isUnreadable: (id) => prefix + id in useStorageHealth.getState().unreadable,
     load: async () => {
       const records: T[] = [];
       await readRecords(prefix, schema, (key, opened) => {

@@ -6,7 +6,7 @@ import { isNumberTaken, ledgerWith, suggestJobNumber } from '@/domain/estimate/j
 import type { Estimate } from '@/domain/estimate/schema';
 import { BLANK_PROFILE } from '@/domain/profile';
 import { newStamp } from '@/services/device/stamp';
-import { estimates, numberLedger, orders, savedProfile } from './records';
+import { estimates, numberLedger, savedProfile, unlinkOrphanOrders } from './records';
 
 /**
  * The estimate being worked on. A keystroke changes only this; the archive and the device follow
@@ -18,11 +18,15 @@ function nextJobNumber(now: Date): string {
   return suggestJobNumber(now, numberLedger.get() ?? {}, estimates.all());
 }
 
-function storeEstimate(estimate: Estimate): Promise<boolean> {
+function retireNumber(jobNumber: string): void {
   const ledger = numberLedger.get() ?? {};
-  const raised = ledgerWith(ledger, [estimate.jobNumber]);
-  // The ledger goes first: if the app is killed in between, a number is skipped and never reused.
+  const raised = ledgerWith(ledger, [jobNumber]);
   if (raised !== ledger) void numberLedger.put(raised);
+}
+
+function storeEstimate(estimate: Estimate): Promise<boolean> {
+  // The ledger goes first: if the app is killed in between, a number is skipped and never reused.
+  retireNumber(estimate.jobNumber);
   return estimates.put(estimate);
 }
 
@@ -98,8 +102,9 @@ export function duplicateEstimate(original: Estimate): Estimate {
 /** Its lines and email log are inside it and go with it. Its orders stay, unlinked. */
 export async function deleteEstimate(id: string): Promise<boolean> {
   flushDraft();
+  // In case the ledger's write failed when the number was first used.
+  retireNumber(estimates.find(id)?.jobNumber ?? '');
   if (!(await estimates.remove(id))) return false;
-  const linked = orders.all().filter((order) => order.estimateId === id);
-  await Promise.all(linked.map((order) => orders.put({ ...order, estimateId: null })));
+  await unlinkOrphanOrders();
   return true;
 }

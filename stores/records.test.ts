@@ -1,4 +1,5 @@
-import { anEstimate, PROFILE } from '@/tests/fixtures';
+import { newOrder } from '@/domain/order';
+import { anEstimate, NOW, PROFILE } from '@/tests/fixtures';
 import { device, launch } from '@/tests/launch';
 
 beforeEach(() => device.clear());
@@ -41,6 +42,12 @@ test('damaged and newer records are kept and reported, and the rest load', async
   expect(app.useStorageHealth.getState().unreadable).toEqual({ 'estimate/cut': 'damaged', 'estimate/next': 'newer' });
   expect(await device.getItem('estimate/cut')).toBe('{"version":1,"val');
   expect(await device.getItem('estimate/next')).toBe('{"version":2,"value":{}}');
+});
+
+test('an order stays linked to an estimate that only a newer version can open', async () => {
+  await (await launch()).orders.put({ ...newOrder({ id: 'bags', now: NOW }), estimateId: 'next' });
+  await device.setItem('estimate/next', '{"version":2,"value":{}}');
+  expect((await launch()).orders.all()).toMatchObject([{ estimateId: 'next' }]);
 });
 
 test('saving over an unreadable record keeps a copy of it', async () => {

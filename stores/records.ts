@@ -24,6 +24,13 @@ export const orders = createCollection('order', orderSchema);
 export const customProducts = createCollection('custom-product', customProductSchema);
 export const helpRequests = createCollection('help-request', helpRequestSchema);
 
+/** Orders outlive their estimate. This also finishes a delete that was cut short. */
+export async function unlinkOrphanOrders(): Promise<void> {
+  const held = new Set(estimates.all().map(({ id }) => id));
+  const orphans = orders.all().filter(({ estimateId: id }) => id && !held.has(id) && !estimates.isUnreadable(id));
+  await Promise.all(orphans.map((order) => orders.put({ ...order, estimateId: null })));
+}
+
 // Home needs only the first group, so the size of the archive has no bearing on the start.
 const GROUPS = {
   essentials: [savedProfile, typedProfile, onShow],
@@ -41,5 +48,7 @@ export async function loadGroup(group: RecordGroup): Promise<void> {
   if (['reading', 'ready'].includes(useLoadState.getState()[group])) return;
   useLoadState.setState({ [group]: 'reading' });
   const results = await Promise.allSettled(GROUPS[group].map((records) => records.load()));
-  useLoadState.setState({ [group]: results.every(({ status }) => status === 'fulfilled') ? 'ready' : 'failed' });
+  const isRead = results.every(({ status }) => status === 'fulfilled');
+  if (isRead && group === 'archive') await unlinkOrphanOrders();
+  useLoadState.setState({ [group]: isRead ? 'ready' : 'failed' });
 }

@@ -30,7 +30,8 @@ export function PageList<Item extends { id: string }>({
       ListEmptyComponent={whenEmpty}
       contentContainerClassName={`${COLUMN} px-4 pt-3`}
       contentContainerStyle={{ paddingBottom: bottom + 24 }}
-      initialNumToRender={8}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
