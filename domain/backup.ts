@@ -3,7 +3,7 @@ import { customProductSchema } from './catalog/offered';
 import { ledgerSchema, ledgerWith, numberKey, type Ledger } from './estimate/jobNumber';
 import { estimateSchema, type Estimate } from './estimate/schema';
 import { helpRequestSchema } from './helpRequest';
-import { orderSchema } from './order';
+import { orderSchema, type Order } from './order';
 import { profileSchema } from './profile';
 import { accepted, refused, type Reading } from './reading';
 import type { StoredRecord } from './stamp';
@@ -73,6 +73,18 @@ function withFreeNumbers(incoming: Estimate[], held: Estimate[]): { estimates: E
   return { estimates, renumbered };
 }
 
+/** An estimate that comes back takes back the orders that its deletion left unlinked. */
+function ordersToWrite(held: Order[], backed: Order[]): Order[] {
+  const newer = newerThan(held, backed);
+  const links = new Map(backed.map(({ id, estimateId }) => [id, estimateId]));
+  for (const { id } of newer) links.delete(id);
+  const relinked = held.flatMap((order) => {
+    const estimateId = links.get(order.id);
+    return estimateId && !order.estimateId ? { ...order, estimateId } : [];
+  });
+  return [...newer, ...relinked];
+}
+
 function higherLedger(held: Ledger, backed: Holdings): Ledger {
   const highest = Object.entries(backed.ledger).map(([year, serial]) => `${year}-${serial}`);
   return ledgerWith(held, [...highest, ...backed.estimates.map((estimate) => estimate.jobNumber)]);
@@ -85,7 +97,7 @@ export function restorePlan(held: Holdings, backed: Holdings): Holdings & { renu
     ...withFreeNumbers(newerThan(held.estimates, backed.estimates), held.estimates),
     profile: isNewerProfile ? backed.profile : undefined,
     ledger: higherLedger(held.ledger, backed),
-    orders: newerThan(held.orders, backed.orders),
+    orders: ordersToWrite(held.orders, backed.orders),
     customProducts: newerThan(held.customProducts, backed.customProducts),
     helpRequests: newerThan(held.helpRequests, backed.helpRequests),
   };

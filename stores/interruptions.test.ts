@@ -1,4 +1,5 @@
-import { anEstimate, PROFILE } from '@/tests/fixtures';
+import { newOrder, orderForJob } from '@/domain/order';
+import { anEstimate, NOW, PROFILE } from '@/tests/fixtures';
 import { device, launch } from '@/tests/launch';
 
 const YEAR = new Date().getFullYear();
@@ -123,10 +124,15 @@ describe.each(Object.keys(MISHAPS))('when %s', (mishap) => {
   test('a restore harms nothing held, and restoring again finishes it', async () => {
     const deck = anEstimate({ id: 'deck', jobNumber: '2027-009' });
     const wall = anEstimate({ id: 'wall', customerName: 'Same number as the patio' });
-    await device.clear();
-    const source = await launch();
-    source.startJobOrder(deck);
-    const backup = { ...source.currentHoldings(), profile: PROFILE, estimates: [deck, wall] };
+    const orders = [orderForJob(newOrder({ id: 'bags', now: NOW }), deck)];
+    const backup = {
+      profile: PROFILE,
+      ledger: {},
+      estimates: [deck, wall],
+      orders,
+      customProducts: [],
+      helpRequests: [],
+    };
     const numbersOf = (app) => Object.fromEntries(app.estimates.all().map(({ id, jobNumber }) => [id, jobNumber]));
 
     const steps = await atEachWrite(mishap, {
@@ -138,7 +144,7 @@ describe.each(Object.keys(MISHAPS))('when %s', (mishap) => {
         if (!isConfirmed) await app.restoreHoldings(backup);
         const finished = await launch();
         expect(numbersOf(finished)).toEqual({ patio: '2027-001', deck: '2027-009', wall: '2027-001 (2)' });
-        expect(finished.currentHoldings()).toMatchObject({ profile: PROFILE, orders: backup.orders });
+        expect(finished.currentHoldings()).toMatchObject({ profile: PROFILE, orders });
       },
     });
     expect(steps).toBeGreaterThanOrEqual(5);

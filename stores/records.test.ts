@@ -91,3 +91,13 @@ test('a restore adds to the device and removes nothing', async () => {
       .sort(),
   ).toEqual(['deck', 'patio']);
 });
+
+test('restoring a deleted estimate gives it back its orders', async () => {
+  const app = await launch();
+  await app.estimates.put(anEstimate());
+  app.startJobOrder(anEstimate());
+  const backup = app.currentHoldings();
+  await app.deleteEstimate('patio');
+  await app.restoreHoldings(backup);
+  expect((await launch()).orders.all()).toEqual(backup.orders);
+});
