@@ -29,6 +29,15 @@ test('prices a job live, in both bid modes, and keeps it through a reload', asyn
   await expect(app.field('Price per sq ft')).toHaveValue('7.74');
 });
 
+test('a sheet stays on the bottom edge when a field is focused as it slides in', async ({ app }) => {
+  await app.startJob();
+  await app.tap('Measure');
+  await app.fill({ 'Width feet': '10' });
+  const bottom = () =>
+    app.control('Use this area').evaluate((button) => innerHeight - button.getBoundingClientRect().bottom);
+  await expect.poll(async () => Math.round(await bottom())).toBe(10);
+});
+
 test('Back and the cards on Pricing move between the steps', async ({ app, page }) => {
   await app.priceJob();
   await app.tap(/^Materials/);

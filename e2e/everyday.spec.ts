@@ -99,6 +99,8 @@ test('a photo opens full screen, and a video opens from our server', async ({ ap
   await app.tap('Photo Books');
   await app.tap('Fieldstone');
   await expect(page.getByText('2 of 4')).toBeInViewport();
+  await app.tap('Next photo');
+  await expect(page.getByText('3 of 4')).toBeInViewport({ ratio: 1 });
   await app.tap('Close');
   await app.tap('Back');
   await app.tap('Training Videos');

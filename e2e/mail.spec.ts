@@ -93,3 +93,23 @@ test('an approved estimate is read-only until reopened', async ({ app }) => {
   await app.fill({ 'Price per sq ft': '7' });
   await app.figures({ bid: '$3,500.00' });
 });
+
+test.describe('in Chromium on Windows', () => {
+  test.use({
+    userAgent: 'Mozilla/5.0 (Windows NT 10.0; Win64; x64) Chrome/140.0.0.0',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+
+  test('a body too long for a link goes whole by the clipboard, and the screen says so first', async ({
+    app,
+    page,
+  }) => {
+    await app.priceJob();
+    await app.tap(/^Scope and terms/);
+    await app.fill({ 'Notes for the customer': `${'Long terms. '.repeat(200)}Lastword` });
+    await app.tap('Email Estimate');
+    await app.sees('The text goes to the clipboard');
+    expect(await app.openMail()).toMatchObject({ to: 'john@example.com', body: '' });
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/\$3,000\.00.*Lastword/s);
+  });
+});

@@ -30,9 +30,11 @@ export function createProductOrder(estimate: Estimate): void {
   router.push({ pathname: '/order/[id]', params: { id: startJobOrder(estimate).id } });
 }
 
-export function showCustomer({ id }: Estimate): void {
+export async function showCustomer({ id }: Estimate): Promise<void> {
   flushDraft();
-  void onShow.put(id);
+  if (await onShow.put(id)) return;
+  await onShow.clear();
+  tellFailed('Free some storage first. Until then, a reload would show your costs to the customer.');
 }
 
 export async function setStatus({ id }: Estimate, status: EstimateStatus): Promise<void> {

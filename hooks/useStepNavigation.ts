@@ -27,7 +27,7 @@ export function useStepNavigation(): { goTo: (step: EstimateStep) => void; goBac
     );
     const depth = visited.reverse().findIndex((params) => params?.id === id && params.step === step);
     if (depth > 0) router.dismiss(depth);
-    else pushStep({ id, step });
+    else if (depth < 0) pushStep({ id, step });
   }
 
   function goBack(): void {

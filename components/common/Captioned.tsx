@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Txt, type Look } from './Txt';
 
-type Props = { look: Look; title: string; detail?: string };
+type Props = { look: Look; title: string; detail?: string; children?: ReactNode };
 
-/** A title over its detail, taking the room that a row has left. It reads on cards and on tints alike. */
-export function Captioned({ look, title, detail }: Props): ReactElement {
+/** A title over its detail, taking the room that a row has left. Its children stand at the end of the title's line. */
+export function Captioned({ look, title, detail, children }: Props): ReactElement {
   return (
     <View className="shrink grow basis-[6rem] gap-0.5">
-      <Txt look={look}>{title}</Txt>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Txt look={look} className="shrink grow basis-[5.5rem]">
+          {title}
+        </Txt>
+        {children}
+      </View>
       {detail ? (
         <Txt look="detail" ink="slate">
           {detail}

@@ -52,7 +52,7 @@ export function Segments<Value>(props: Props<Value> & { tabs?: boolean }): React
       {...props}
       className="rounded-12 bg-inset p-1"
       tapClass={(isOn) =>
-        `min-h-11 max-w-full grow items-center justify-center rounded-10 px-1 ${isOn ? 'bg-accent' : 'bg-transparent'}`
+        `min-h-11 max-w-full grow items-center justify-center rounded-10 ${props.choices.length > 2 ? 'px-1' : 'px-2.5'} ${isOn ? 'bg-accent' : 'bg-transparent'}`
       }
       face={({ label }, isOn) => (
         <Txt look="field" ink={isOn ? 'card' : 'slate'} className="text-center">

@@ -114,7 +114,7 @@ function FieldFrame(props: Omit<FieldProps, 'value'> & { isBlank: boolean }): Re
             </Txt>
           )}
           <Bulkhead
-            className={`min-w-0 flex-1 ${keypad === 'long' ? 'h-[8rem]' : 'min-h-11 web:h-[max(45px,2.25rem)]'}`}
+            className={`min-w-0 flex-1 ${keypad === 'long' ? 'min-h-[8rem]' : 'min-h-[45px] web:min-h-[max(45px,2.25rem)]'}`}
           >
             <TypedInput
               ref={input}

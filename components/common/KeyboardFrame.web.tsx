@@ -3,12 +3,13 @@ import { ScrollView } from 'react-native';
 import { Bulkhead } from './Bulkhead';
 import type { KeyboardFrameProps } from './KeyboardFrame';
 
-// The browser makes room for its own keyboard. The page takes focus so that keys can scroll one with no controls.
+// The browser makes room for its own keyboard. The page takes focus so that keys can scroll one with no controls,
+// and its scroll padding leaves room under a focused field for the field's message.
 export function KeyboardFrame({ scrollRef, footer, children }: KeyboardFrameProps): ReactElement {
   return (
     <>
       <Bulkhead className="flex-1">
-        <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" className="scroll-pb-12">
           {children}
         </ScrollView>
       </Bulkhead>

@@ -22,7 +22,7 @@ export function Notice({ tone, icon = TONE_ICONS[tone], title, detail, children 
       role={tone === 'red' ? 'alert' : 'status'}
       className={`flex-row flex-wrap items-center justify-end gap-2 rounded-12 p-3 ${wash}`}
     >
-      <View className="grow basis-32 flex-row gap-2.5">
+      <View className="shrink grow basis-[8rem] flex-row gap-2.5">
         <Glyph name={icon} ink={ink} />
         <View className="flex-1">
           <Txt look="field" ink={ink}>

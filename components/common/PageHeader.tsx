@@ -34,17 +34,19 @@ export function PageHeader({ title, subtitle, topLevel, leading, trailing, child
       <View className={`${COLUMN} gap-1.5 px-4 ${topLevel ? 'py-3' : 'py-2'}`}>
         <View className="min-h-11 flex-row items-center gap-3">
           {leading ?? (!topLevel && <BackButton />)}
-          <View className="flex-1">
-            <Txt look={topLevel ? 'heading' : 'title'} level={1} numberOfLines={1}>
-              {title}
-            </Txt>
-            {subtitle ? (
-              <Txt look={topLevel ? 'small' : 'detail'} ink="muted" numberOfLines={1}>
-                {subtitle}
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+            <View className="shrink grow basis-[7rem]">
+              <Txt look={topLevel ? 'heading' : 'title'} level={1} numberOfLines={2}>
+                {title}
               </Txt>
-            ) : null}
+              {subtitle ? (
+                <Txt look={topLevel ? 'small' : 'detail'} ink="muted" numberOfLines={3}>
+                  {subtitle}
+                </Txt>
+              ) : null}
+            </View>
+            {trailing}
           </View>
-          {trailing}
         </View>
         {children}
       </View>

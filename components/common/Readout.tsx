@@ -16,7 +16,15 @@ export type ReadoutProps = {
 /** One line that changes with each key. It shrinks to fit its place, so that nothing around it moves. */
 export function Readout({ text, look, ink, className, testID }: ReadoutProps): ReactElement {
   return (
-    <Txt look={look} ink={ink} className={className} testID={testID} numberOfLines={1} adjustsFontSizeToFit>
+    <Txt
+      look={look}
+      ink={ink}
+      className={className}
+      testID={testID}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={0.4}
+    >
       {text}
     </Txt>
   );

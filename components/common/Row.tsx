@@ -15,22 +15,28 @@ export function Row({ icon, tone, title, detail, children }: RowProps): ReactEle
   return (
     <View className="flex-row items-center gap-3">
       <GlyphSquare name={icon} tone={tone} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <Captioned look="label" title={title} detail={detail} />
+      <Captioned look="label" title={title} detail={detail}>
         {children}
-      </View>
+      </Captioned>
     </View>
   );
 }
 
-/** A card that is one row and leads somewhere. */
-export function LinkCard({ onPress, ...row }: RowProps & { onPress: () => unknown }): ReactElement {
+/** A card that leads somewhere: one row, and any `lines` under it. */
+export function LinkCard({
+  onPress,
+  lines,
+  ...row
+}: RowProps & { onPress: () => unknown; lines?: ReactNode }): ReactElement {
   return (
-    <Tap onPress={onPress} className={`flex-row items-center gap-2 p-4 ${CARD_FRAME}`} style={CARD_SHADOW}>
-      <View className="flex-1">
-        <Row {...row} />
+    <Tap onPress={onPress} className={CARD_FRAME} style={CARD_SHADOW}>
+      <View className="flex-row items-center gap-2 p-4">
+        <View className="flex-1">
+          <Row {...row} />
+        </View>
+        <Glyph name="chevron-forward" size={18} ink="muted" />
       </View>
-      <Glyph name="chevron-forward" size={18} ink="muted" />
+      {lines && <View className="px-4 pb-1.5">{lines}</View>}
     </Tap>
   );
 }
@@ -38,9 +44,14 @@ export function LinkCard({ onPress, ...row }: RowProps & { onPress: () => unknow
 /** One ruled line of a card: a name over a detail, and a value at the right. */
 export function RuledLine({ name, detail, value }: { name: string; detail?: string; value?: string }): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-t border-inset py-2.5">
-      <Captioned look="field" title={name} detail={detail} />
-      {value ? <Txt look="field">{value}</Txt> : null}
+    <View className="flex-row border-t border-inset py-2.5">
+      <Captioned look="field" title={name} detail={detail}>
+        {value ? (
+          <Txt look="field" className="max-w-full">
+            {value}
+          </Txt>
+        ) : null}
+      </Captioned>
     </View>
   );
 }

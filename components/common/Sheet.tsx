@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SCRIM } from '@/constants/tokens';
 import { IconButton } from './Button';
@@ -8,6 +8,7 @@ import { InputContext } from './Field';
 import { Overlay } from './Overlay';
 import { PageFooter } from './Page';
 import { SHEET_EXIT_MS, SheetInput } from './sheetPlatform';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 type Props = {
@@ -64,43 +65,39 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
 
   return (
     <Overlay label={title} onDismiss={close}>
-      <Pressable
-        accessible={false}
-        focusable={false}
-        tabIndex={-1}
-        onPress={close}
-        className="absolute inset-0"
-        style={{ backgroundColor: SCRIM }}
-      />
-      <BottomSheet
-        ref={sheet}
-        snapPoints={tall ? TALL : undefined}
-        enableDynamicSizing={!tall}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        animationConfigs={SLIDE}
-        keyboardBlurBehavior="restore"
-        topInset={top}
-        onClose={onClose}
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-      >
-        <InputContext value={INPUT_HOST}>
-          <View className="flex-1 bg-card">
-            {tall && heading}
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {!tall && heading}
-              <View className="gap-3 px-4 pb-4">{children}</View>
-              {!tall && buttons}
-            </BottomSheetScrollView>
-            {tall && buttons}
-          </View>
-        </InputContext>
-      </BottomSheet>
+      {/* A browser scrolls the library's box to show the focus, unless clipped, and leaves the sheet in the air. */}
+      <View className="flex-1 web:[&>*]:!overflow-clip" style={{ backgroundColor: SCRIM }}>
+        <Tap role="none" once accessible={false} focusable={false} tabIndex={-1} onPress={close} className="flex-1" />
+        <BottomSheet
+          ref={sheet}
+          snapPoints={tall ? TALL : undefined}
+          enableDynamicSizing={!tall}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          animationConfigs={SLIDE}
+          keyboardBlurBehavior="restore"
+          topInset={top}
+          onClose={onClose}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+        >
+          <InputContext value={INPUT_HOST}>
+            <View className="flex-1 bg-card">
+              {tall && heading}
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {!tall && heading}
+                <View className="gap-3 px-4 pb-4">{children}</View>
+                {!tall && buttons}
+              </BottomSheetScrollView>
+              {tall && buttons}
+            </View>
+          </InputContext>
+        </BottomSheet>
+      </View>
     </Overlay>
   );
 }

@@ -6,6 +6,9 @@ import { Txt } from './Txt';
 
 const DISCS = { done: 'border-tint bg-tint', current: 'border-accent bg-accent', ahead: 'border-rule bg-card' };
 
+/** The number keeps to its disc when text is enlarged. The label under it grows. */
+const UNSCALED = { fontSize: 13, lineHeight: 18 };
+
 type TrailStep = { label: string; state: keyof typeof DISCS; onPress: () => void };
 
 function connector(isShown: boolean, isTravelled: boolean): ReactElement {
@@ -28,11 +31,11 @@ export function StepTrail({ steps }: { steps: TrailStep[] }): ReactElement {
         >
           <View className="flex-row items-center gap-1 self-stretch">
             {connector(index > 0, index <= reached)}
-            <View className={`min-h-8 min-w-8 items-center justify-center rounded-full border-[1.5px] ${DISCS[state]}`}>
+            <View className={`h-8 w-8 items-center justify-center rounded-full border-[1.5px] ${DISCS[state]}`}>
               {state === 'done' ? (
                 <Glyph name="checkmark" size={18} />
               ) : (
-                <Txt look="tag" ink={state === 'current' ? 'card' : 'muted'}>
+                <Txt look="tag" ink={state === 'current' ? 'card' : 'muted'} style={UNSCALED} allowFontScaling={false}>
                   {index + 1}
                 </Txt>
               )}

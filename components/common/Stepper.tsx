@@ -29,6 +29,7 @@ export function Stepper({ name, of, text, count = 0, onChange }: Props): ReactEl
         label={`Quantity of ${of}`}
         unlabelled
         keypad="whole"
+        placeholder="0"
         value={text}
         onChange={onChange}
         className="w-[4.5rem]"

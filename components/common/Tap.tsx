@@ -11,7 +11,12 @@ type Props = Omit<PressableProps, 'onPress' | 'children'> & {
   children?: ReactNode;
 };
 
-/** Everything that can be tapped. A button acts once for a double tap, and not again while its action is running. */
+let lastTapped: unknown;
+
+/**
+ * Everything that can be tapped. A button acts once for a double tap, and not again while its action is running.
+ * Nothing acts on the second half of a double tap that began on something else, such as the screen before.
+ */
 export function Tap({
   onPress,
   role = 'button',
@@ -23,8 +28,9 @@ export function Tap({
   const isBusy = useRef(false);
 
   function press(event: GestureResponderEvent): void {
+    if ((isRepeatTap(event) && (once || lastTapped !== isBusy)) || isBusy.current) return;
+    lastTapped = isBusy;
     if (!once) tick();
-    else if (isRepeatTap(event) || isBusy.current) return;
     const action = onPress();
     if (action instanceof Promise) {
       isBusy.current = true;

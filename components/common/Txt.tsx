@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 const LOOKS = {
   hero: 'font-heavy text-30',
@@ -51,6 +51,11 @@ const STYLES: Partial<Record<Look, TextStyle>> = {
   caps: { letterSpacing: 0.5 },
   wideCaps: { letterSpacing: 0.6 },
 };
+
+/** A size for a library's own text. A phone enlarges any text as its owner asks, and a browser only text in rem. */
+export function typeSize(points: number): number {
+  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
 
 /** How text of this look and ink is set. */
 export function lettering(look: Look, ink: Ink): { className: string; style?: TextStyle } {

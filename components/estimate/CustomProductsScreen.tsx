@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { describeProduct, type CustomProduct } from '@/domain/catalog/offered';
 import { confirmAndRemoveProduct } from '@/hooks/customProductActions';
 import { customProducts } from '@/stores/records';
@@ -16,21 +17,23 @@ export function CustomProductsScreen(): ReactElement {
   const products = customProducts.useStore(({ items }) => items);
   const [sheet, setSheet] = useState<{ existing?: CustomProduct }>();
   const draw = (product: CustomProduct): ReactElement => (
-    <Card>
-      <Row icon={CATEGORY_ICONS[product.category]} title={product.name} detail={describeProduct(product)}>
-        <IconButton
-          label={`Edit ${product.name}`}
-          icon="create-outline"
-          kind="secondary"
-          onPress={() => setSheet({ existing: product })}
-        />
-        <IconButton
-          label={`Remove ${product.name}`}
-          icon="trash-outline"
-          kind="destructive"
-          onPress={() => confirmAndRemoveProduct(product)}
-        />
-      </Row>
+    <Card className="flex-row flex-wrap items-center justify-end gap-2 p-4">
+      <View className="shrink grow basis-[9rem]">
+        {' '}
+        <Row icon={CATEGORY_ICONS[product.category]} title={product.name} detail={describeProduct(product)} />
+      </View>
+      <IconButton
+        label={`Edit ${product.name}`}
+        icon="create-outline"
+        kind="secondary"
+        onPress={() => setSheet({ existing: product })}
+      />
+      <IconButton
+        label={`Remove ${product.name}`}
+        icon="trash-outline"
+        kind="destructive"
+        onPress={() => confirmAndRemoveProduct(product)}
+      />
     </Card>
   );
   return (

@@ -23,7 +23,7 @@ export function StatusCard({ onDecide }: { onDecide: (status: EstimateStatus) =>
   const isLocked = useDraft(isReadOnly);
   const jobOrders = orders.useStore(({ items }) => items).filter((order) => order.estimateId === id);
   const went = ({ to, at }: { to: string; at: string }): string =>
-    [to && `To ${to}`, showInstant(at)].filter(Boolean).join(' · ');
+    [to && `To ${to}`, showInstant(at)].filter(Boolean).join('\n');
   return (
     <Card title="Status and history">
       <View>

@@ -4,10 +4,10 @@ import { moneyOrDash } from '@/domain/numbers';
 import { JOB_TYPE_LABELS } from '@/domain/estimate/schema';
 import type { EstimateStep } from '@/domain/estimate/steps';
 import { showQuantity, takeoffOf } from '@/domain/estimate/takeoff';
-import { showArea } from '@/domain/units';
+import { showArea, showCount } from '@/domain/units';
 import { pushStep } from '@/hooks/estimateRoutes';
 import { openDraft, useDraft } from '@/hooks/useDraft';
-import { LinkCard } from '../common/Row';
+import { LinkCard, RuledLine } from '../common/Row';
 import { Txt } from '../common/Txt';
 import { describeLabor } from './LaborStep';
 
@@ -20,7 +20,14 @@ export function StepCards(): ReactElement {
   const labor = useDraft(describeLabor);
   const laborCost = useDraft((estimate) => moneyOrDash(figuresOf(estimate).labor));
   const edit = (step: EstimateStep) => (): void => pushStep({ id: openDraft().id, step, detour: 'edit' });
-  const quantities = takeoff.lines.map((worked) => `${worked.line.product.name}: ${showQuantity(worked)}`);
+  const lines = takeoff.lines.map((worked) => (
+    <RuledLine
+      key={worked.line.product.id}
+      name={worked.line.product.name}
+      detail={`${showQuantity(worked)} at ${moneyOrDash(worked.unitPrice)}`}
+      value={moneyOrDash(worked.cost)}
+    />
+  ));
   return (
     <>
       <LinkCard icon="location-outline" title="Job" detail={job} onPress={edit('job')}>
@@ -29,7 +36,8 @@ export function StepCards(): ReactElement {
       <LinkCard
         icon="layers-outline"
         title="Materials"
-        detail={quantities.join('\n') || 'None picked'}
+        detail={lines.length > 0 ? showCount(lines.length, 'product') : 'None picked'}
+        lines={lines.length > 0 && lines}
         onPress={edit('mixes')}
       >
         <Txt look="amount">{moneyOrDash(takeoff.cost)}</Txt>

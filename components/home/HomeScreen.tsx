@@ -84,7 +84,7 @@ export function HomeScreen(): ReactElement {
     setRefreshing(false);
   }
   const monogram = (
-    <View className="min-h-11.5 min-w-11.5 items-center justify-center rounded-15 bg-accent">
+    <View className="min-h-11.5 min-w-11.5 items-center justify-center rounded-15 bg-accent px-1.5">
       <Txt look="heading" ink="card">
         {initialsOf(company)}
       </Txt>
@@ -112,7 +112,7 @@ export function HomeScreen(): ReactElement {
             aria-label={label}
             onPress={open}
             style={CARD_SHADOW}
-            className={`grow basis-2/5 gap-3 p-4 ${index === 0 ? 'rounded-16 border border-accent bg-accent' : CARD_FRAME}`}
+            className={`min-w-[7rem] grow basis-2/5 gap-3 p-4 ${index === 0 ? 'rounded-16 border border-accent bg-accent' : CARD_FRAME}`}
           >
             <GlyphSquare name={icon} />
             <Txt look="option" ink={index === 0 ? 'card' : 'title'}>

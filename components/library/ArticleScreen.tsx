@@ -7,14 +7,14 @@ import { useCatalog } from '@/stores/catalog';
 import { Card } from '../common/Card';
 import { Page } from '../common/Page';
 import { PageHeader } from '../common/PageHeader';
-import { Txt } from '../common/Txt';
+import { Txt, typeSize } from '../common/Txt';
 import { FeedGap } from './FeedGap';
 
 // The typographer would rewrite "(c)", and an image could be fetched from any address.
 const PARSER = MarkdownIt({ typographer: false }).disable('image');
-const SUBHEAD = { fontFamily: 'Inter-Bold', fontSize: 18, marginTop: 12, color: palette.title };
+const SUBHEAD = { fontFamily: 'Inter-Bold', fontSize: typeSize(18), marginTop: 12, color: palette.title };
 const READER_LOOK = {
-  body: { fontFamily: 'Inter-Regular', fontSize: 16, lineHeight: 24, color: palette.body },
+  body: { fontFamily: 'Inter-Regular', fontSize: typeSize(16), lineHeight: typeSize(24), color: palette.body },
   heading1: SUBHEAD,
   heading2: SUBHEAD,
   heading3: SUBHEAD,

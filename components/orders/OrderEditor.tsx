@@ -51,6 +51,8 @@ export function OrderEditor({ header, order, onChange, children }: Props): React
       {handle.isAttempted && problems.lines && <ProblemText problem={problems.lines} />}
       <Button
         label="Preview order"
+        // The stocking order stands on the tab bar, whose raised button needs the room.
+        className={order?.job ? '' : 'mb-3'}
         icon="mail-outline"
         onPress={() => handle.passes(problems) && openPreview('order', order?.id)}
       />

@@ -5,12 +5,18 @@ import { palette, SCRIM } from '@/constants/tokens';
 import { useQuestion } from '@/stores/question';
 import { Button } from '../common/Button';
 import { Overlay } from '../common/Overlay';
-import { Txt } from '../common/Txt';
+import { Txt, typeSize } from '../common/Txt';
 
 /** Clear of the tab bar and of a step's footer. */
 const TOAST_OFFSET = 92;
 const TOAST_LOOK = {
-  titleStyle: { fontFamily: 'Inter-SemiBold', fontWeight: 'normal', color: palette.title },
+  titleStyle: {
+    fontFamily: 'Inter-SemiBold',
+    fontWeight: 'normal',
+    fontSize: typeSize(14),
+    lineHeight: typeSize(20),
+    color: palette.title,
+  },
 } as const;
 
 function QuestionDialog(): ReactElement | null {

@@ -4,6 +4,7 @@ import { Button } from '../common/Button';
 import { Page } from '../common/Page';
 import { PageHeader } from '../common/PageHeader';
 import { PlaceholderCards, Vacant } from '../common/Vacant';
+import { Providers } from './Providers';
 
 const CAUSES = {
   crash: {
@@ -44,7 +45,11 @@ export function Waiting(): ReactElement {
 }
 
 export function CrashScreen({ retry: startAgain }: ErrorBoundaryProps): ReactElement {
-  return <Setback cause="crash" onRetry={startAgain} />;
+  return (
+    <Providers>
+      <Setback cause="crash" onRetry={startAgain} />
+    </Providers>
+  );
 }
 
 export function NoSuchScreen(): ReactElement {

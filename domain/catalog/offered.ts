@@ -43,10 +43,10 @@ export function productsMatching(products: Offered[], query: string): Offered[] 
   return products.filter((product) => matches(foldForSearch(`${product.name} ${product.custom ? '' : product.id}`)));
 }
 
-/** "$40.00 per bag · covers 50 sq ft" */
+/** "$40.00 per bag · 50 sq ft" */
 export function describeProduct({ listPrice, unit, coverageSqFtPerUnit }: CustomFacts): string {
   const price = `${showMoney(listPrice)} per ${unit}`;
-  return coverageSqFtPerUnit === null ? price : `${price} · covers ${showArea(coverageSqFtPerUnit)}`;
+  return coverageSqFtPerUnit === null ? price : `${price} · ${showArea(coverageSqFtPerUnit)}`;
 }
 
 export function customFormOf(product: CustomFacts): ProductForm {

@@ -73,6 +73,34 @@ export function contractorAt(page) {
       await app.tap('2 coats', 'radio');
       await app.laborAndRate(rate);
     },
+    /** The records of one kind that the device holds. */
+    stored: (kind) =>
+      page.evaluate(
+        (prefix) =>
+          Object.entries(localStorage).flatMap(([key, text]) => (key.startsWith(prefix) ? JSON.parse(text).value : [])),
+        `${kind}/`,
+      ),
+    /** Uses up the browser's real quota, to the last character. */
+    fillStorage: () =>
+      page.evaluate(() => {
+        let filler = '';
+        for (let size = 2 ** 22; size >= 1; size /= 2) {
+          try {
+            localStorage.setItem('filler', filler + 'x'.repeat(size));
+            filler += 'x'.repeat(size);
+          } catch {}
+        }
+      }),
+    /** From Home, breaks a built-in that the Archive needs to draw. `window.mend()` puts it back. */
+    async crash() {
+      await page.evaluate(() => {
+        const { normalize } = String.prototype;
+        window.mend = () => void Object.assign(String.prototype, { normalize });
+        delete String.prototype.normalize;
+      });
+      await app.tap('Archive');
+      await app.sees('Something went wrong');
+    },
     async openMail() {
       const request = page.waitForEvent('request', (sent) => sent.url().startsWith('mailto:'));
       await app.tap('Open in mail app');

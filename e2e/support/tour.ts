@@ -1,0 +1,69 @@
+import { contractorAt } from './app';
+
+/** Goes through every screen, sheet and fault message of the app, calling `look` with a name for each. */
+export async function tour(page, url, look) {
+  const app = contractorAt(page);
+  async function visit(name, ...taps) {
+    for (const tap of taps) await app.tap(...[tap].flat());
+    await look(name);
+  }
+  await page.goto(url);
+  await visit('welcome', 'Save profile');
+  await app.saveProfile();
+  await visit('archive-empty', 'Archive');
+  await app.tap('Home', 'tab');
+  await app.priceJob({ 'Square footage': '1,850' });
+  await look('pricing');
+  await app.fill({ 'Target margin': '35' });
+  await app.tap(/^Scope and terms/);
+  await app.fill({ 'Notes for the customer': 'Ashlar slate pattern in warm gray.', Deposit: '25' });
+  await look('terms');
+  await visit('customer', 'Show customer');
+  await visit('dialog', 'Exit customer view');
+  await visit('preview', 'Leave', 'Email Estimate');
+  await visit('email-text', 'Share text', ['Email text', 'tab']);
+  await visit('material-list', 'Back', 'Email Material List');
+  await visit('order', 'Back', 'Create Product Order');
+  await visit('order-preview', 'Preview order', 'Share text', 'Mark as sent');
+  await visit('order-sent', 'Back');
+  await visit('approved', 'Done', 'Mark approved');
+  await visit('labor', 'Reopen', ['Labor', 'tab']);
+  await visit('mixes', ['Mixes', 'tab'], /^Sealer/);
+  await app.tap('Edit Overlay Mix A');
+  await app.fill({ 'Unit price': '38.50', Coverage: '0' });
+  await look('line');
+  await visit('custom', 'Reset coverage', 'Done', 'Add custom product');
+  await app.fill({ 'Product name': 'Yard mix', Unit: 'bag', Coverage: '50', 'Unit price': '40' });
+  await visit('job', 'Save product', ['Job', 'tab']);
+  await app.tap('Measure');
+  await app.fill({ 'Section name': 'Patio', 'Length feet': '24', 'Width feet': '16', 'Width inches': '6' });
+  await visit('measure', /^Patio/, 'Add section', ['Steps', 'radio'], 'Use this area');
+  await visit('home', 'Close', 'Close estimate');
+  await visit('photos', 'Photo Books');
+  await visit('photo', 'Fieldstone');
+  await visit('videos', 'Close', 'Back', 'Training Videos');
+  await visit('articles', 'Back', 'Articles');
+  await visit('article', /\d{4}/);
+  await visit('help', 'Back', 'Back', 'Tech Help');
+  await visit('archive', 'Back', 'Archive');
+  await visit('stocking', ['Stocking Order', 'tab']);
+  await visit('settings', ['Settings', 'tab']);
+  await visit('custom-products', /^Custom products/);
+  await visit('profile', 'Back', /^Profile/);
+
+  await page.goto(`${url}/nowhere`);
+  await look('not-found');
+  await page.route('**/catalog/*', (route) => route.abort());
+  await page.evaluate(() => localStorage.setItem('estimate/cut', '{"version":1,"val'));
+  await page.goto(url);
+  await app.sees('can’t be opened');
+  await look('offline');
+  await visit('videos-offline', 'Training Videos');
+  await app.tap('Back');
+  await app.fillStorage();
+  await app.startJob({ 'Square footage': '20x30' });
+  await look('unsaved');
+  await app.tap('Close estimate');
+  await app.crash();
+  await look('crash');
+}
