@@ -23,6 +23,9 @@ const MAY_IMPORT = {
 const TESTS = ['**/*.test.*', 'tests/**', 'e2e/**', 'bench/**'];
 const APP = ['app', 'components', 'constants', 'domain', 'hooks', 'services', 'stores'].map((name) => `${name}/**`);
 
+/** Globals that Hermes lacks, or has only in part. tsconfig.json's `lib` rules out the newer methods. */
+const NOT_ON_HERMES = ['crypto', 'structuredClone', 'Intl', 'FinalizationRegistry', 'Atomics', 'SharedArrayBuffer'];
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'data'] },
   expo,
@@ -54,7 +57,7 @@ module.exports = defineConfig([
     files: APP,
     ignores: [...TESTS, 'services/catalog/client.ts'],
     rules: {
-      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'crypto', 'structuredClone'],
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', ...NOT_ON_HERMES],
       'no-restricted-imports': [
         'error',
         {

@@ -1,7 +1,7 @@
 import { showNumber } from './numbers';
 import { accepted, refused, type Reading } from './reading';
 
-export const LINE_LIMIT = 200;
+const LINE_LIMIT = 200;
 export const LONG_TEXT_LIMIT = 10_000;
 
 type TextRule = {

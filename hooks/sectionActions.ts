@@ -14,7 +14,7 @@ export function sectionsOf({ sections }: Estimate): MeasuredSection[] {
   return sections.length > 0 ? sections : OFFER;
 }
 
-export function addSection(): void {
+export function appendSection(): void {
   editDraft({ sections: [...sectionsOf(openDraft()), blankSection(newId())] });
 }
 

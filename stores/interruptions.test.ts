@@ -99,11 +99,11 @@ describe.each(Object.keys(MISHAPS))('when %s', (mishap) => {
     const steps = await atEachWrite(mishap, {
       before: async (app) => {
         await app.estimates.put(anEstimate());
-        await app.putOrder({
+        await app.orders.put({
           ...app.startJobOrder(anEstimate()),
           sent: { to: 'a@example.com', at: PROFILE.updatedAt },
         });
-        await app.putOrder(app.startJobOrder(anEstimate()));
+        await app.orders.put(app.startJobOrder(anEstimate()));
       },
       action: (app) => app.deleteEstimate('patio'),
       check: (app, { isConfirmed, isTold }) => {

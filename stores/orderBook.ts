@@ -3,7 +3,7 @@ import { newOrder, orderForJob, type Order } from '@/domain/order';
 import { newStamp } from '@/services/device/stamp';
 import { orders } from './records';
 
-export function putOrder(order: Order): Promise<boolean> {
+function putOrder(order: Order): Promise<boolean> {
   return orders.put({ ...order, updatedAt: new Date().toISOString() });
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Captioned } from './Captioned';
 import { Glyph, type GlyphName } from './Glyph';
 import { TONES, type Tone } from './tones';
-import { Txt } from './Txt';
 
 const TONE_ICONS: Record<Tone, GlyphName> = {
   plain: 'information-circle-outline',
@@ -24,16 +24,7 @@ export function Notice({ tone, icon = TONE_ICONS[tone], title, detail, children 
     >
       <View className="shrink grow basis-[8rem] flex-row gap-2.5">
         <Glyph name={icon} ink={ink} />
-        <View className="flex-1">
-          <Txt look="field" ink={ink}>
-            {title}
-          </Txt>
-          {detail ? (
-            <Txt look="detail" ink="slate">
-              {detail}
-            </Txt>
-          ) : null}
-        </View>
+        <Captioned look="field" ink={ink} title={title} detail={detail} />
       </View>
       {children}
     </View>

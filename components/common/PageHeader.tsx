@@ -12,10 +12,6 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function BackButton(): ReactElement {
-  return <IconButton label="Back" icon="arrow-back" onPress={goBack} />;
-}
-
 type Props = {
   title: string;
   subtitle?: string;
@@ -33,7 +29,7 @@ export function PageHeader({ title, subtitle, topLevel, leading, trailing, child
     <View className="border-b border-rule bg-card" style={{ paddingTop: top }}>
       <View className={`${COLUMN} gap-1.5 px-4 ${topLevel ? 'py-3' : 'py-2'}`}>
         <View className="min-h-11 flex-row items-center gap-3">
-          {leading ?? (!topLevel && <BackButton />)}
+          {leading ?? (!topLevel && <IconButton label="Back" icon="arrow-back" onPress={goBack} />)}
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
             <View className="shrink grow basis-[7rem]">
               <Txt look={topLevel ? 'heading' : 'title'} level={1} numberOfLines={2}>

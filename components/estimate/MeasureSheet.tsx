@@ -4,7 +4,7 @@ import { MOST_ENTRIES } from '@/domain/estimate/schema';
 import { isReadOnly } from '@/domain/estimate/status';
 import { showArea } from '@/domain/units';
 import { editDraft } from '@/hooks/editDraft';
-import { addSection, sectionsOf } from '@/hooks/sectionActions';
+import { appendSection, sectionsOf } from '@/hooks/sectionActions';
 import { openDraft, useDraft, useDraftList } from '@/hooks/useDraft';
 import { Button } from '../common/Button';
 import { Form, useForm, type FormHandle } from '../common/Form';
@@ -65,7 +65,7 @@ export function MeasureSheet({ onClose }: { onClose: () => void }): ReactElement
         kind="secondary"
         icon="add"
         disabled={isFull || isLocked}
-        onPress={addSection}
+        onPress={appendSection}
       />
     </Sheet>
   );

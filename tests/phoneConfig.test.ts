@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { EXPO_CLI, QUIET_EXPO } from '@/scripts/expo';
+
+// What prebuild would write into the native projects, worked out with no SDK.
+const printed = execFileSync(process.execPath, [EXPO_CLI, 'config', '--type', 'introspect', '--json'], {
+  env: { ...process.env, ...QUIET_EXPO },
+});
+const { android, ios } = JSON.parse(printed.toString())._internal.modResults;
+
+test('Android asks for no needless permission, declares mail and phone, and has room for the archive', () => {
+  const { manifest } = android.manifest;
+  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+  expect(asked.map(({ $ }) => $['android:name'])).toEqual([
+    'android.permission.INTERNET',
+    'android.permission.VIBRATE',
+  ]);
+  expect(manifest.queries[0].intent.map(({ data }) => data[0].$['android:scheme'])).toEqual(['https', 'mailto', 'tel']);
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' });
+});
+
+test('iOS asks for no permission, declares mail and phone, and keeps estimates out of cloud backups', () => {
+  expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+  expect(ios.infoPlist).toMatchObject({
+    LSApplicationQueriesSchemes: ['mailto', 'tel'],
+    RCTAsyncStorageExcludeFromBackup: true,
+  });
+});
