@@ -116,4 +116,11 @@ test('a database written by version 1.0.0 opens, with its records and its passwo
   assert.equal(products.find(({ name }) => name === 'Pool Deck Mix').listPrice, 39.5);
   assert.equal((await catalogOf(server, 'media')).find(({ title }) => title === 'Mixing').durationSeconds, 754);
   assert.equal((await staff.post('/products/ov-101', { ...PRODUCT, version: '1' })).status, 303);
+
+  // The first sign-in renewed the hash.
+  const db = new Database(join(dataDir, 'catalog.db'));
+  assert.equal(JSON.parse(db.prepare('select cost from credentials').pluck().get()).N, 2 ** 15);
+  db.close();
+  await signedIn({ ...server, password: 'trowel and float' });
+  await assert.rejects(signedIn({ ...server, password: 'trowel' }), /401/);
 });

@@ -6,6 +6,7 @@ import { settlePassword } from './admin/access/password';
 import { createApp } from './app';
 import { openDatabase } from './db/open';
 import type { Folders } from './folders';
+import { keepHeapSmall } from './heap';
 import { addSampleOnce } from './sample/content';
 import type { Settings } from './settings';
 
@@ -28,6 +29,7 @@ function announce(server: Server, folders: Folders): void {
 }
 
 export async function serveCatalog(settings: Settings, folders: Folders): Promise<void> {
+  keepHeapSmall();
   const db = openDatabase(folders);
   addSampleOnce(db);
   await settlePassword(db, settings.adminPassword);

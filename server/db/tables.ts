@@ -53,9 +53,15 @@ export const credentials = sqliteTable('credentials', {
   salt: text().notNull(),
   passwordHash: text().notNull(),
   cookieSecret: text().notNull(),
+  /** The scrypt setting that made the hash. The default is the one of version 1.0.0. */
+  cost: text({ mode: 'json' })
+    .$type<{ N: number; r: number; p: number }>()
+    .notNull()
+    .default({ N: 2 ** 14, r: 8, p: 5 }),
 });
 
 export type ProductRow = typeof products.$inferSelect;
 export type MediaRow = typeof media.$inferSelect;
 export type ArticleRow = typeof articles.$inferSelect;
 export type ContactsRow = typeof contacts.$inferSelect;
+export type CredentialsRow = typeof credentials.$inferSelect;

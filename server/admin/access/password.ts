@@ -1,33 +1,52 @@
-import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/open';
-import { credentials, ONLY_ROW } from '../../db/tables';
+import { credentials, ONLY_ROW, type CredentialsRow } from '../../db/tables';
 
-/** One of OWASP's scrypt settings, chosen for its small memory: 16 MB a hash. */
-const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
+/**
+ * One of OWASP's scrypt settings. It needs just over 32 MB, and glibc gives a block of that size back to the system
+ * when the hash is done. A smaller block it keeps for good, once for each of Node's four worker threads.
+ */
+const SCRYPT_COST = { N: 2 ** 15, r: 8, p: 3 };
 
-function hashOf(password: string, salt: string): Promise<Buffer> {
-  return new Promise((resolve, reject) => {
-    // A pasted password often brings a space with it, and keyboards compose accents in two ways.
-    const text = password.trim().normalize('NFKC');
-    scrypt(text, salt, 32, SCRYPT_COST, (error, hash) => (error ? reject(error) : resolve(hash)));
-  });
+const derive = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+let lastHash: Promise<unknown> = Promise.resolve();
+
+/** Hashes take turns, so that a burst of sign-ins needs the memory of one. */
+function hashOf(password: string, { salt, cost }: Pick<CredentialsRow, 'salt' | 'cost'>): Promise<Buffer> {
+  // A pasted password often brings a space with it, and keyboards compose accents in two ways.
+  const text = password.trim().normalize('NFKC');
+  const hash = lastHash.then(() => derive(text, salt, 32, { ...cost, maxmem: 2 ** 26 }));
+  lastHash = hash.catch(() => {});
+  return hash;
+}
+
+async function freshHash(password: string): Promise<Pick<CredentialsRow, 'salt' | 'cost' | 'passwordHash'>> {
+  const recipe = { salt: randomBytes(16).toString('hex'), cost: SCRYPT_COST };
+  return { ...recipe, passwordHash: (await hashOf(password, recipe)).toString('hex') };
 }
 
 /** Read on every use, so that a reset from the command line takes hold in a running server. */
-export function storedCredentials(db: Db): typeof credentials.$inferSelect | undefined {
+export function storedCredentials(db: Db): CredentialsRow | undefined {
   return db.select().from(credentials).get();
 }
 
+/** A right password whose hash has an earlier cost is hashed anew, which signs nobody out. */
 export async function isPassword(db: Db, typed: string): Promise<boolean> {
   const stored = storedCredentials(db);
-  return !!stored && timingSafeEqual(await hashOf(typed, stored.salt), Buffer.from(stored.passwordHash, 'hex'));
+  if (!stored || !timingSafeEqual(await hashOf(typed, stored), Buffer.from(stored.passwordHash, 'hex'))) return false;
+  if (stored.cost.N !== SCRYPT_COST.N) {
+    const renewed = await freshHash(typed);
+    // Matching the salt leaves alone a password that was reset in the meantime.
+    db.update(credentials).set(renewed).where(eq(credentials.salt, stored.salt)).run();
+  }
+  return true;
 }
 
 /** The new cookie secret signs everyone out. */
 async function setPassword(db: Db, password: string): Promise<void> {
-  const salt = randomBytes(16).toString('hex');
-  const passwordHash = (await hashOf(password, salt)).toString('hex');
-  const row = { id: ONLY_ROW, salt, passwordHash, cookieSecret: randomBytes(32).toString('hex') };
+  const row = { id: ONLY_ROW, ...(await freshHash(password)), cookieSecret: randomBytes(32).toString('hex') };
   db.insert(credentials).values(row).onConflictDoUpdate({ target: credentials.id, set: row }).run();
 }
 

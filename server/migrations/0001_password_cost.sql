@@ -1,0 +1,1 @@
+ALTER TABLE `credentials` ADD `cost` text DEFAULT '{"N":16384,"r":8,"p":5}' NOT NULL;
