@@ -38,8 +38,9 @@ test('every write route refuses a stranger and another origin', async () => {
     const json = { origin: 'https://other.example.com', 'content-type': 'application/json' };
     assert.equal((await staff.post(path, {}, json)).status, 415, path);
   }
-  // A real write, so that the cached replies are rebuilt from the database.
-  await staff.post('/products/ov-101/restore');
+  // Signed-in posts that change nothing, so that the cached replies are rebuilt from the database.
+  for (const path of ['/products/new', '/videos/new', '/articles/new']) await staff.post(path);
+  await staff.post('/contacts/only', { supportEmail: 'none' });
   assert.deepEqual(await catalog(), untouched);
 });
 

@@ -6,6 +6,7 @@ import { html } from 'hono/html';
 import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
 import type { Db } from '../db/open';
+import type { CallName } from '../public/catalog';
 import { publicOrigin } from './access/proxy';
 import { requireSession, signInRoutes } from './access/signIn';
 import { articleRoutes } from './sections/articles';
@@ -73,8 +74,15 @@ function problemPage(error: Error, c: Context): Page {
   );
 }
 
-/** The pages under /admin. `onChange` runs after every write, before its reply goes out. */
-export function adminConsole(db: Db, photosFolder: string, onChange: () => void): Hono {
+/** The pages under /admin. `onChange` hears of each API call that a write may alter, before the write's reply goes out. */
+export function adminConsole(db: Db, photosFolder: string, onChange: (call: CallName) => void): Hono {
+  function changes(...calls: CallName[]): MiddlewareHandler {
+    return async (_, next) => {
+      await next();
+      for (const call of calls) onChange(call);
+    };
+  }
+
   return new Hono()
     .onError(problemPage)
     .use(consoleHeaders, compress(), async (c, next) => {
@@ -87,10 +95,11 @@ export function adminConsole(db: Db, photosFolder: string, onChange: () => void)
     .route('/', signInRoutes(db))
     .use(requireSession(db))
     .post('/photos/*', limitUpload)
-    .post('*', async (_, next) => {
-      await next();
-      onChange();
-    })
+    .post('/products/*', changes('products'))
+    .on('POST', ['/photos/*', '/videos/*'], changes('media'))
+    .post('/articles/*', changes('articles'))
+    .post('/contacts/*', changes('support'))
+    .post('/sample', changes('products', 'media', 'articles', 'support'))
     .route('/products', productRoutes(db))
     .route('/photos', photoRoutes(db, photosFolder))
     .route('/videos', videoRoutes(db))

@@ -77,10 +77,10 @@ test('a photo is judged by its bytes, kept under our name, moved, and deleted wi
   await refusal(upload(PIXEL, padding(10 * 2 ** 20 + 1)), 422, 'the limit is 10 MB');
   await upload(PIXEL, padding(10 * 2 ** 20));
 
-  const [{ id, imageUrl }] = await named('media', 'Garden wall');
+  const [{ id, imageUrl, sort }] = await named('media', 'Garden wall');
   assert.match(imageUrl, /^\/media\/photos\/[\da-f]{32}\.png$/);
   assert.equal((await (await fetch(server.url + imageUrl)).arrayBuffer()).byteLength, 10 * 2 ** 20);
-  await staff.post(`/photos/${id}/up`);
+  await staff.post(`/photos/${id}/up?from=${sort}`);
   assert.equal((await catalogOf(server, 'media')).filter(({ book }) => book === 'verticalPhotos').at(-2).id, id);
   await staff.post(`/photos/${id}/delete?version=1`);
   assert.deepEqual(readdirSync(join(server.dataDir, 'photos')), []);
@@ -94,7 +94,7 @@ test('markup in any field stays text on every page that shows it', async () => {
   await staff.post('/videos/new', { ...VIDEO, id: id('3'), title: markup, caption: markup });
   await staff.post('/articles/new', { id: id('4'), title: markup, body: markup });
   const paths = ['products', 'photos', 'videos', 'articles'].flatMap((name, at) => [
-    `/${name}`,
+    `/${name}?book=${VIDEO.book}`,
     `/${name}/${id(`${at + 1}`)}`,
   ]);
   const replies = [

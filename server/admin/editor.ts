@@ -18,6 +18,8 @@ export type Editor<Own, Name extends string = string> = {
   formOf(facts: Own): Typed<Name>;
   read(typed: Typed<Name>, stored?: Own): FormReading<Own>;
   deletable?: boolean;
+  /** The address of the list that shows a record, if not the section's first page. */
+  listOf?(facts: Own): string;
   preview?(typed: Typed<Name>): Markup;
   /** Stores the file sent for the field named `photo`, and gives that field's value. */
   takeUpload?(upload: File): Promise<Reading<string>>;
@@ -34,13 +36,17 @@ type FormState = {
 
 export const newRecordId = (): string => randomBytes(8).toString('hex');
 
+export function listPath<Own>(editor: Editor<Own>, facts?: Own): string {
+  return (facts && editor.listOf?.(facts)) ?? `/admin/${editor.section}`;
+}
+
 export function editorPage<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
   const { section, noun, fields } = editor;
   const { id, version, typed, problems = {}, above } = state;
   const path = `/admin/${section}`;
   const isNew = version === undefined;
   const buttons = html`${editor.preview && html`<button class="button" name="preview" value="yes">Preview</button>`}
-    <a class="button" href="${path}">Cancel</a>
+    <a class="button" href="${listPath(editor, editor.records.find(id))}">Cancel</a>
     ${editor.deletable && !isNew && html`<a class="button danger" href="${path}/${id}/delete">Delete</a>`}`;
   const action = `${path}/${isNew ? 'new' : id}`;
   const form = formView({ action, fields, typed, problems, hidden: isNew ? { id } : { version }, buttons });
@@ -84,7 +90,7 @@ function commit<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
     // Going Back to a used Add form and typing another record must not replace the first.
     editor.records.put({ ...facts, id: found && !stored ? newRecordId() : id, version: (stored?.version ?? 0) + 1 });
   }
-  return doneWith(c, `Saved ${editor.titleOf(facts)}.`, `/admin/${editor.section}`);
+  return doneWith(c, `Saved ${editor.titleOf(facts)}.`, listPath(editor, editor.records.find(id)));
 }
 
 /** Handles a posted form: for the record `editedId`, or for a new one. */

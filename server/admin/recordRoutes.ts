@@ -1,7 +1,8 @@
 import { Hono, type Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Stored } from '../db/records';
-import { editorPage, editPage, newRecordId, saveForm, type Editor } from './editor';
+import { editorPage, editPage, listPath, newRecordId, saveForm, type Editor } from './editor';
+import type { Typed } from './form';
 import { confirmView } from './views/form';
 import { consolePage, doneWith, type Page } from './views/page';
 
@@ -35,14 +36,17 @@ function deleteRoutes<Own>(editor: Editor<Own>): Hono {
         return question(c, stored, 'Not deleted: someone has just changed it. If you go on, ');
       }
       editor.records.remove(stored.id);
-      return doneWith(c, `Deleted ${editor.titleOf(stored)}.`, path);
+      return doneWith(c, `Deleted ${editor.titleOf(stored)}.`, listPath(editor, stored));
     });
 }
 
 /** The add, edit and delete pages of one kind of record. */
 export function recordRoutes<Own>(editor: Editor<Own>): Hono {
+  // A link to the Add form may pick from its drop-down lists, but types nothing.
+  const lists = editor.fields.filter(({ choices }) => choices);
+  const picked = (c: Context): Typed => Object.fromEntries(lists.map(({ name }) => [name, c.req.query(name) ?? '']));
   const routes = new Hono()
-    .get('/new', (c) => editorPage(c, editor, { id: newRecordId(), typed: {} }))
+    .get('/new', (c) => editorPage(c, editor, { id: newRecordId(), typed: picked(c) }))
     .post('/new', (c) => saveForm(c, editor))
     .get('/:id', (c) => editPage(c, editor, namedRecord(c, editor)))
     .post('/:id', (c) => saveForm(c, editor, c.req.param('id')));

@@ -1,6 +1,8 @@
-import { and, asc, desc, eq, gt, lt, max } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, lt, max } from 'drizzle-orm';
 import type { Db } from './open';
 import { media, type MediaRow } from './tables';
+
+export type Way = 'up' | 'down';
 
 /** A sort value that puts an item at the end of any book. */
 export function lastPlace(db: Db): number {
@@ -12,8 +14,19 @@ export function lastPlace(db: Db): number {
   );
 }
 
+/** How many items come before this one in its book. */
+export function placeInBook(db: Db, { book, sort }: Pick<MediaRow, 'book' | 'sort'>): number {
+  return (
+    db
+      .select({ before: count() })
+      .from(media)
+      .where(and(eq(media.book, book), lt(media.sort, sort)))
+      .get()?.before ?? 0
+  );
+}
+
 /** Swaps an item with its neighbour in the same book. At either end it stays. */
-export function moveInBook(db: Db, item: Pick<MediaRow, 'id' | 'book' | 'sort'>, way: 'up' | 'down'): void {
+export function moveInBook(db: Db, item: Pick<MediaRow, 'id' | 'book' | 'sort'>, way: Way): void {
   const [beyond, nearestFirst] = way === 'up' ? [lt, desc] : [gt, asc];
   db.transaction((tx) => {
     const neighbour = tx

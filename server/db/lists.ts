@@ -1,22 +1,59 @@
-import { desc, sql } from 'drizzle-orm';
+import { count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './open';
 import { articles, contacts, media, products } from './tables';
 import type { ArticleRow, ContactsRow, MediaRow, ProductRow } from './tables';
 
-export function listProducts(db: Db): ProductRow[] {
-  return db
-    .select()
+/** Rows in order, read only as far as they are asked for. */
+export type Pageable<Row> = { count(): number; part(offset: number, limit: number): Row[] };
+type Listing<Row> = Pageable<Row> & { all(): Row[] };
+
+type ListedTable = typeof products | typeof media | typeof articles;
+
+function listing<Table extends ListedTable>(
+  db: Db,
+  table: Table,
+  order: SQL,
+  only?: SQL,
+): Listing<Table['$inferSelect']> {
+  // Drizzle cannot work out row types for a table that is itself a type parameter.
+  const anyTable: ListedTable = table;
+  const rows = () => db.select().from(anyTable).where(only).orderBy(order);
+  return {
+    count: () => db.select({ rows: count() }).from(anyTable).where(only).get()?.rows ?? 0,
+    all: () => rows().all(),
+    part: (offset, limit) => rows().limit(limit).offset(offset).all(),
+  };
+}
+
+// Each order below has its index in tables.ts.
+const BY_NAME = sql`${products.name} collate nocase, ${products.id}`;
+
+export function listProducts(db: Db): Listing<ProductRow> {
+  return listing(db, products, BY_NAME);
+}
+
+export type ProductLabel = Pick<ProductRow, 'id' | 'name' | 'category' | 'active'>;
+
+/** The products that pass a test which SQL cannot express. Only those asked for are read whole. */
+export function findProducts(db: Db, passes: (product: ProductLabel) => boolean): Pageable<ProductRow> {
+  const labels = db
+    .select({ id: products.id, name: products.name, category: products.category, active: products.active })
     .from(products)
-    .orderBy(sql`${products.name} collate nocase`, products.id)
+    .orderBy(BY_NAME)
     .all();
+  const ids = labels.filter(passes).map(({ id }) => id);
+  const withIds = (wanted: string[]): ProductRow[] =>
+    listing(db, products, BY_NAME, inArray(products.id, wanted)).all();
+  return { count: () => ids.length, part: (offset, limit) => withIds(ids.slice(offset, offset + limit)) };
 }
 
-export function listMedia(db: Db): MediaRow[] {
-  return db.select().from(media).orderBy(media.book, media.sort).all();
+/** The items of one book, or of them all. */
+export function listMedia(db: Db, book?: MediaRow['book']): Listing<MediaRow> {
+  return listing(db, media, sql`${media.book}, ${media.sort}`, book && eq(media.book, book));
 }
 
-export function listArticles(db: Db): ArticleRow[] {
-  return db.select().from(articles).orderBy(desc(articles.updatedAt), articles.id).all();
+export function listArticles(db: Db): Listing<ArticleRow> {
+  return listing(db, articles, sql`${desc(articles.updatedAt)}, ${articles.id}`);
 }
 
 export function currentContacts(db: Db): ContactsRow {

@@ -1,4 +1,5 @@
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { PHOTO_BOOKS, PRODUCT_CATEGORIES, VIDEO_BOOKS } from '../../domain/catalog/schemas';
 
 /** The columns of every record that staff edit. */
@@ -9,34 +10,46 @@ const editable = {
   sample: integer({ mode: 'boolean' }).notNull().default(false),
 };
 
-export const products = sqliteTable('products', {
-  ...editable,
-  name: text().notNull(),
-  category: text({ enum: PRODUCT_CATEGORIES }).notNull(),
-  unit: text().notNull(),
-  coverageSqFtPerUnit: real().notNull(),
-  listPrice: real().notNull(),
-  active: integer({ mode: 'boolean' }).notNull().default(true),
-});
+export const products = sqliteTable(
+  'products',
+  {
+    ...editable,
+    name: text().notNull(),
+    category: text({ enum: PRODUCT_CATEGORIES }).notNull(),
+    unit: text().notNull(),
+    coverageSqFtPerUnit: real().notNull(),
+    listPrice: real().notNull(),
+    active: integer({ mode: 'boolean' }).notNull().default(true),
+  },
+  ({ name, id }) => [index('products_by_name').on(sql`${name} collate nocase`, id)],
+);
 
-export const media = sqliteTable('media', {
-  ...editable,
-  book: text({ enum: [...PHOTO_BOOKS, ...VIDEO_BOOKS] }).notNull(),
-  title: text().notNull(),
-  caption: text().notNull(),
-  sort: integer().notNull(),
-  /** An https address, or a path under /media on this server. */
-  url: text().notNull(),
-  /** Null for a photo. */
-  durationSeconds: integer(),
-});
+export const media = sqliteTable(
+  'media',
+  {
+    ...editable,
+    book: text({ enum: [...PHOTO_BOOKS, ...VIDEO_BOOKS] }).notNull(),
+    title: text().notNull(),
+    caption: text().notNull(),
+    sort: integer().notNull(),
+    /** An https address, or a path under /media on this server. */
+    url: text().notNull(),
+    /** Null for a photo. */
+    durationSeconds: integer(),
+  },
+  ({ book, sort }) => [index('media_in_order').on(book, sort)],
+);
 
-export const articles = sqliteTable('articles', {
-  ...editable,
-  title: text().notNull(),
-  body: text().notNull(),
-  updatedAt: text().notNull(),
-});
+export const articles = sqliteTable(
+  'articles',
+  {
+    ...editable,
+    title: text().notNull(),
+    body: text().notNull(),
+    updatedAt: text().notNull(),
+  },
+  ({ updatedAt, id }) => [index('articles_newest_first').on(sql`${updatedAt} desc`, id)],
+);
 
 /** The id of the one row in `contacts` and in `credentials`. */
 export const ONLY_ROW = 'only';

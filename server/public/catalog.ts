@@ -11,20 +11,28 @@ const sampleMark = (sample: boolean): true | undefined => sample || undefined;
 
 const CALLS = {
   products: (db: Db): Product[] =>
-    listProducts(db).map(({ version, sample, ...product }) => ({ ...product, sample: sampleMark(sample) })),
+    listProducts(db)
+      .all()
+      .map(({ version, sample, ...product }) => ({ ...product, sample: sampleMark(sample) })),
   media: (db: Db): MediaItem[] =>
-    listMedia(db).map(({ version, sample, url, durationSeconds, ...item }) =>
-      durationSeconds === null
-        ? { ...item, imageUrl: url }
-        : { ...item, videoId: item.id, videoUrl: url, durationSeconds },
-    ),
-  articles: (db: Db): Article[] => listArticles(db).map(({ version, sample, ...article }) => article),
+    listMedia(db)
+      .all()
+      .map(({ version, sample, url, durationSeconds, ...item }) =>
+        durationSeconds === null
+          ? { ...item, imageUrl: url }
+          : { ...item, videoId: item.id, videoUrl: url, durationSeconds },
+      ),
+  articles: (db: Db): Article[] =>
+    listArticles(db)
+      .all()
+      .map(({ version, sample, ...article }) => article),
   support: (db: Db): SupportConfig => {
     const { id, version, sample, ...support } = currentContacts(db);
     return { ...support, sample: sampleMark(sample) };
   },
 };
 
+export type CallName = keyof typeof CALLS;
 type NodeEnv = { Bindings: HttpBindings };
 type HeaderSet = Record<string, string>;
 type Encoded = { body: Uint8Array; headers: HeaderSet };
@@ -50,10 +58,10 @@ function readyReply(content: unknown): ReadyReply {
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
 
 /**
- * The four public calls. Each reply is built once, until `forget` is called. Hono's cors, etag and
+ * The four public calls. Each reply is built once, until `forget` names it. Hono's cors, etag and
  * compress middleware would redo that work on every request.
  */
-export function catalogApi(db: Db): { routes: Hono<NodeEnv>; forget: () => void } {
+export function catalogApi(db: Db): { routes: Hono<NodeEnv>; forget: (call: CallName) => void } {
   const routes = new Hono<NodeEnv>();
   const ready = new Map<string, ReadyReply>();
 
@@ -72,5 +80,5 @@ export function catalogApi(db: Db): { routes: Hono<NodeEnv>; forget: () => void 
   }
   routes.options('/*', cors({ allowMethods: ['GET', 'HEAD'] }));
 
-  return { routes, forget: () => ready.clear() };
+  return { routes, forget: (call) => ready.delete(call) };
 }

@@ -2,9 +2,10 @@ import type { Context, Hono } from 'hono';
 import { html } from 'hono/html';
 import { showDuration } from '../../../domain/catalog/duration';
 import { BOOK_LABELS } from '../../../domain/catalog/schemas';
+import { showNumber } from '../../../domain/numbers';
 import { accepted, type Reading } from '../../../domain/reading';
 import { LONG_TEXT_LIMIT, readText } from '../../../domain/text';
-import { lastPlace, moveInBook } from '../../db/books';
+import { lastPlace, moveInBook, placeInBook, type Way } from '../../db/books';
 import { listMedia } from '../../db/lists';
 import type { Db } from '../../db/open';
 import { recordsOf, type Facts, type Records } from '../../db/records';
@@ -13,7 +14,8 @@ import type { Editor } from '../editor';
 import type { Typed } from '../form';
 import { readChoice } from '../readers';
 import { namedRecord, recordRoutes } from '../recordRoutes';
-import { addButton, listRow, rowButton, rowList } from '../views/lists';
+import { iconView } from '../views/icons';
+import { addButton, listRow, pagedList, pageOfPlace, rowButton, type RowEnds } from '../views/lists';
 import { consolePage, doneWith, SECTIONS, type Markup, type Page } from '../views/page';
 import { sampleBanner } from './sample';
 
@@ -21,7 +23,7 @@ import { sampleBanner } from './sample';
 
 export type BookItem = Facts<MediaRow>;
 export type BookField = 'title' | 'book' | 'caption';
-type Books = readonly MediaRow['book'][];
+type Books = readonly [MediaRow['book'], ...MediaRow['book'][]];
 
 export function bookChoices(books: Books): Record<string, string> {
   return Object.fromEntries(books.map((book) => [book, BOOK_LABELS[book]]));
@@ -44,46 +46,56 @@ export function bookReadings(db: Db, books: Books, typed: Typed<BookField>, stor
   };
 }
 
-function itemRows(path: string, items: MediaRow[]): Markup[] {
-  return items.map(({ id, title, url, durationSeconds, sample }, index) =>
-    listRow({
-      href: `${path}/${id}`,
-      title,
-      detail: durationSeconds === null ? '' : showDuration(durationSeconds),
-      sample,
-      lead: durationSeconds === null ? html`<img src="${url}" alt="" loading="lazy" />` : undefined,
-      tail: html`${rowButton(`${path}/${id}/up`, '▲', `Move ${title} up`, index === 0)}
-      ${rowButton(`${path}/${id}/down`, '▼', `Move ${title} down`, index === items.length - 1)}`,
-    }),
-  );
+function itemRow(path: string, item: MediaRow, { first, last }: RowEnds): Markup {
+  const { id, title, url, durationSeconds, sample, sort } = item;
+  const mover = (way: Way, disabled: boolean): Markup =>
+    rowButton({
+      id: `${way}-${id}`,
+      action: `${path}/${id}/${way}?from=${sort}`,
+      label: iconView(way),
+      name: `Move ${title} ${way}`,
+      disabled,
+    });
+  return listRow({
+    href: `${path}/${id}`,
+    title,
+    detail: durationSeconds === null ? '' : showDuration(durationSeconds),
+    sample,
+    lead: durationSeconds === null ? html`<img src="${url}" alt="" loading="lazy" />` : undefined,
+    tail: html`${mover('up', first)} ${mover('down', last)}`,
+  });
 }
 
 export function bookRoutes(db: Db, books: Books, editor: Editor<BookItem>): Hono {
   const { section, noun } = editor;
   const path = `/admin/${section}`;
+  const listOf = (item: BookItem): string => `${path}?book=${item.book}&page=${pageOfPlace(placeInBook(db, item))}`;
 
-  function booksPage(c: Context): Page {
-    const items = listMedia(db);
-    const lists = books.map((book) => {
-      const rows = itemRows(
-        path,
-        items.filter((item) => item.book === book),
-      );
-      return html`<h2>${BOOK_LABELS[book]}</h2>
-        ${rowList(rows, `No ${noun}s here yet. Add the first one.`)}`;
-    });
-    const action = addButton(`${path}/new`, `Add ${noun}`);
-    return consolePage(c, section, { title: SECTIONS[section], action, body: html`${sampleBanner(db)} ${lists}` });
+  function bookPage(c: Context): Page {
+    const shown = readChoice(c.req.query('book') ?? '', books).value ?? books[0];
+    const chips = books.map(
+      (book) =>
+        html`<a href="${path}?book=${book}" aria-current="${book === shown ? 'true' : 'false'}"
+          >${BOOK_LABELS[book]} · ${showNumber(listMedia(db, book).count())}</a
+        >`,
+    );
+    const whenEmpty = `No ${noun}s here yet. Add the first one.`;
+    const body = html`${sampleBanner(db)}
+      <nav class="chips" aria-label="Kinds of ${noun}">${chips}</nav>
+      ${pagedList(c, listMedia(db, shown), (item, ends) => itemRow(path, item, ends), whenEmpty)}`;
+    const action = addButton(`${path}/new?book=${shown}`, `Add ${noun}`);
+    return consolePage(c, section, { title: SECTIONS[section], action, body });
   }
 
-  function move(c: Context, way: 'up' | 'down'): Response {
+  function move(c: Context, way: Way): Response {
     const item = namedRecord(c, editor);
-    moveInBook(db, item, way);
-    return doneWith(c, `Moved ${item.title} ${way}.`, path);
+    // The button names the place that it moves the item from, so a double tap moves it once.
+    if (`${item.sort}` === c.req.query('from')) moveInBook(db, item, way);
+    return doneWith(c, `Moved ${item.title} ${way}.`, `${listOf(namedRecord(c, editor))}#${way}-${item.id}`);
   }
 
-  return recordRoutes(editor)
-    .get('/', booksPage)
+  return recordRoutes({ ...editor, listOf })
+    .get('/', bookPage)
     .post('/:id/up', (c) => move(c, 'up'))
     .post('/:id/down', (c) => move(c, 'down'));
 }

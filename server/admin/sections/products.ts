@@ -5,18 +5,21 @@ import { productFormOf, readProductForm, type ProductForm } from '../../../domai
 import { CATEGORY_LABELS, PRODUCT_CATEGORIES } from '../../../domain/catalog/schemas';
 import { showMoney, showNumber } from '../../../domain/numbers';
 import { foldForSearch, matcherFor } from '../../../domain/text';
-import { listProducts } from '../../db/lists';
+import { findProducts, listProducts, type ProductLabel } from '../../db/lists';
 import type { Db } from '../../db/open';
 import { recordsOf, type Facts } from '../../db/records';
 import { products, type ProductRow } from '../../db/tables';
 import type { Editor } from '../editor';
 import { readChoice } from '../readers';
 import { namedRecord, recordRoutes } from '../recordRoutes';
-import { addButton, listQuery, listRow, pagedList, rowButton } from '../views/lists';
+import { addButton, listRow, pagedList, rowButton } from '../views/lists';
 import { consolePage, doneWith, type Markup, type Page } from '../views/page';
 import { sampleBanner } from './sample';
 
 const PATH = '/admin/products';
+
+/** The list's own search and page, to come back to after a row's button. */
+const listQuery = (c: Context): string => new URL(c.req.url).search;
 
 function productEditor(db: Db): Editor<Facts<ProductRow>, keyof ProductForm | 'category'> {
   return {
@@ -52,25 +55,26 @@ function productRow(product: ProductRow, query: string): Markup {
     title: active ? name : `${name} (retired)`,
     detail: `${CATEGORY_LABELS[category]} · ${figures}`,
     sample,
-    tail: rowButton(`${PATH}/${id}/${step}${query}`, label, `${label} ${name}`),
+    tail: rowButton({ id: `active-${id}`, action: `${PATH}/${id}/${step}${query}`, label, name: `${label} ${name}` }),
   });
 }
 
-function searchText({ id, name, category, active }: ProductRow): string {
+function searchText({ id, name, category, active }: ProductLabel): string {
   return foldForSearch(`${id} ${name} ${CATEGORY_LABELS[category]} ${active ? '' : 'retired'}`);
 }
 
 function productsPage(c: Context, db: Db): Page {
   const search = c.req.query('q')?.trim() ?? '';
   const matches = matcherFor(search);
-  const found = listProducts(db).filter((product) => !search || matches(searchText(product)));
+  const found = search ? findProducts(db, (product) => matches(searchText(product))) : listProducts(db);
+  const query = listQuery(c);
   const whenEmpty = search ? 'No product matches. Try fewer words.' : 'No products yet. Add the first one.';
   const body = html`${sampleBanner(db)}
     <form class="search" role="search" action="${PATH}">
       <input type="search" name="q" value="${search}" aria-label="Search products" placeholder="Name or category" />
       <button class="button">Search</button>
     </form>
-    ${pagedList(c, found, (product) => productRow(product, listQuery(c)), whenEmpty)}`;
+    ${pagedList(c, found, (product) => productRow(product, query), whenEmpty)}`;
   return consolePage(c, 'products', { title: 'Products', action: addButton(`${PATH}/new`, 'Add product'), body });
 }
 
@@ -81,7 +85,7 @@ export function productRoutes(db: Db): Hono {
   function setActive(c: Context, active: boolean, outcome: string): Response {
     const { id, name } = namedRecord(c, editor);
     db.update(products).set({ active }).where(eq(products.id, id)).run();
-    return doneWith(c, `${name} ${outcome}.`, `${PATH}${listQuery(c)}`);
+    return doneWith(c, `${name} ${outcome}.`, `${PATH}${listQuery(c)}#active-${id}`);
   }
 
   return recordRoutes(editor)

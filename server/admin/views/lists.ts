@@ -1,6 +1,7 @@
 import type { Context } from 'hono';
 import { html } from 'hono/html';
 import { showNumber } from '../../../domain/numbers';
+import type { Pageable } from '../../db/lists';
 import type { Markup } from './page';
 
 const PAGE_SIZE = 50;
@@ -19,39 +20,57 @@ export function listRow({ href, title, detail, sample, lead, tail }: RowParts): 
   </li>`;
 }
 
-export function rowList(rows: Markup[], whenEmpty: string): Markup {
-  if (rows.length === 0) return html`<p class="card empty">${whenEmpty}</p>`;
-  return html`<ul class="card rows">
-    ${rows}
-  </ul>`;
-}
+/** The page that holds the row at this place, counting from 0. */
+export const pageOfPlace = (place: number): number => Math.floor(place / PAGE_SIZE) + 1;
 
-/** One page of a long list, with links to the pages either side. */
-export function pagedList<Item>(c: Context, items: Item[], rowOf: (item: Item) => Markup, whenEmpty: string): Markup {
-  const last = Math.max(Math.ceil(items.length / PAGE_SIZE), 1);
+export type RowEnds = { first: boolean; last: boolean };
+
+/** One page of a list, with links to other pages. `rowOf` learns whether its row starts or ends the whole list. */
+export function pagedList<Item>(
+  c: Context,
+  list: Pageable<Item>,
+  rowOf: (item: Item, ends: RowEnds) => Markup,
+  whenEmpty: string,
+): Markup {
+  const count = list.count();
+  if (count === 0) return html`<p class="card empty">${whenEmpty}</p>`;
+
+  const last = pageOfPlace(count - 1);
   const page = Math.min(Math.max(Math.trunc(Number(c.req.query('page'))) || 1, 1), last);
+  const offset = (page - 1) * PAGE_SIZE;
+  const rows = list
+    .part(offset, PAGE_SIZE)
+    .map((item, at) => rowOf(item, { first: offset + at === 0, last: offset + at === count - 1 }));
   const link = (to: number, label: string): Markup =>
     html`<a class="button" href="?${new URLSearchParams({ ...c.req.query(), page: `${to}` })}">${label}</a>`;
   const pager = html`<nav class="pager" aria-label="Pages">
     <span>Page ${showNumber(page)} of ${showNumber(last)}</span>
-    ${page > 1 && link(page - 1, 'Previous')} ${page < last && link(page + 1, 'Next')}
+    ${page > 2 && link(1, 'First')} ${page > 1 && link(page - 1, 'Previous')} ${page < last && link(page + 1, 'Next')}
+    ${page < last - 1 && link(last, 'Last')}
   </nav>`;
-  return html`${rowList(items.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map(rowOf), whenEmpty)}
-  ${last > 1 && pager}`;
+  return html`<ul class="card rows">
+      ${rows}
+    </ul>
+    ${last > 1 && pager}`;
 }
 
 export function addButton(href: string, label: string): Markup {
   return html`<a class="button primary" href="${href}">${label}</a>`;
 }
 
-/** A one-button form in a row. `name` says which row, for a screen reader. */
-export function rowButton(action: string, label: string, name: string, disabled = false): Markup {
-  return html`<form method="post" action="${action}">
-    <button class="button quiet" aria-label="${name}" ${disabled && 'disabled'}>${label}</button>
-  </form>`;
-}
+type RowButton = {
+  /** A redirect to this id puts the keyboard's focus back on the button. */
+  id: string;
+  action: string;
+  label: string | Markup;
+  /** Says which row, for a screen reader. */
+  name: string;
+  disabled?: boolean;
+};
 
-/** The list's own search and page, to come back to after a row's button. */
-export function listQuery(c: Context): string {
-  return new URL(c.req.url).search;
+/** A one-button form in a row. */
+export function rowButton({ id, action, label, name, disabled }: RowButton): Markup {
+  return html`<form method="post" action="${action}">
+    <button id="${id}" class="button quiet" aria-label="${name}" ${disabled && 'disabled'}>${label}</button>
+  </form>`;
 }

@@ -2,6 +2,7 @@ import type { Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import { html } from 'hono/html';
 import { consoleCookie } from '../access/session';
+import { iconView } from './icons';
 
 export type Markup = ReturnType<typeof html>;
 export type Page = Response | Promise<Response>;
@@ -46,9 +47,7 @@ function frame(c: Context, { title, body, menu, action }: Frame): Page {
           <header>
             <div class="column masthead">
               <a class="brand" href="/admin">
-                <svg viewBox="0 0 24 24" aria-hidden="true">
-                  <path d="M12 4 4 8l8 4 8-4zM4 12l8 4 8-4M4 16l8 4 8-4" />
-                </svg>
+                ${iconView('layers')}
                 <span><strong>Catalog console</strong> <small>Overlay Estimator</small></span>
               </a>
               ${menu}

@@ -12,17 +12,18 @@ h2 { margin: 12px 0 0; font-size: 1.125rem; }
 p { margin: 0; }
 a { color: var(--deep); }
 small { display: block; color: var(--muted); font-size: 0.8125rem; }
+svg { flex: none; width: 22px; height: 22px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linejoin: round; stroke-linecap: round; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
 .column { max-width: ${COLUMN_WIDTH}px; margin: 0 auto; padding: 0 16px; }
 main.column { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; padding-block: 16px 48px; }
-.heading, .masthead, .pager, .actions { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
+.heading, .masthead, .chips, .pager, .actions { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .heading { justify-content: space-between; min-height: 44px; }
 
 header { background: var(--card); border-bottom: 1px solid var(--rule); }
 .masthead { justify-content: space-between; gap: 8px 0; padding-block: 12px; }
 .brand { display: flex; align-items: center; gap: 10px; min-height: 44px; text-decoration: none; line-height: 1.2; }
 .brand strong { font-size: 1rem; font-weight: 800; letter-spacing: -0.02em; }
-.brand svg { flex: none; width: 42px; height: 42px; padding: 8px; border-radius: 14px; background: var(--accent); fill: none; stroke: var(--card); stroke-width: 2; stroke-linejoin: round; stroke-linecap: round; }
+.brand svg { width: 42px; height: 42px; padding: 8px; border-radius: 14px; background: var(--accent); color: var(--card); }
 header nav { display: flex; flex-wrap: wrap; width: 100%; padding: 4px; border-radius: 12px; background: var(--inset); }
 header nav a { flex: auto; display: grid; place-items: center; min-width: 44px; min-height: 44px; padding: 0 2px; border-radius: 9px; color: var(--slate); font-size: clamp(0.75rem, 3.6vw, 0.9375rem); font-weight: 600; text-decoration: none; }
 header nav a:hover { color: var(--title); }
@@ -55,6 +56,10 @@ header nav a[aria-current='page'] { background: var(--accent); color: var(--card
 .row strong { color: var(--deep); font-size: 0.9375rem; font-weight: 600; }
 .row img { flex: none; width: 52px; height: 52px; border-radius: 12px; object-fit: cover; }
 .pill { display: inline-block; padding: 0 8px; border-radius: 10px; background: var(--inset); color: var(--slate); font-size: 0.75rem; font-weight: 600; }
+.row .button { scroll-margin-block: 45vh; }
+.chips a { display: grid; place-items: center; min-height: 44px; padding: 0 14px; border: 1px solid var(--rule); border-radius: 22px; background: var(--card); color: var(--slate); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
+.chips a:hover, .chips a:active { background: var(--wash); }
+.chips a[aria-current='true'] { border-color: var(--deep); background: var(--tint); color: var(--deep); }
 .pager span { flex: auto; color: var(--muted); font-size: 0.875rem; }
 .search { display: flex; gap: 8px; }
 .search .button { flex: none; }
