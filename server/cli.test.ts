@@ -1,24 +1,14 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
-import { FROM_SOURCE, REPO_ROOT, startServer } from '../e2e/support/server';
+import { FROM_SOURCE, REPO_ROOT } from '../e2e/support/server';
 import { version } from '../package.json';
-import { catalogOf, photoForm, PIXEL, PRODUCT, signedIn } from './fixtures/staff';
+import { folder, start } from './fixtures/running';
+import { ARTICLE, catalogNamed, catalogOf, photoForm, PIXEL, PRODUCT, signedIn, VIDEO } from './fixtures/staff';
 
-function folder(t) {
-  const path = mkdtempSync(join(tmpdir(), 'overlay-cli-'));
-  t.after(() => rmSync(path, { recursive: true, force: true }));
-  return path;
-}
-async function start(t, options) {
-  const server = await startServer(options);
-  t.after(() => server.stop());
-  return server;
-}
 function run(args, env) {
   const options = { cwd: REPO_ROOT, env: { ...process.env, ADMIN_PASSWORD: '', ...env }, encoding: 'utf8' } as const;
   return spawnSync(FROM_SOURCE[0], [...FROM_SOURCE.slice(1), ...args], options);
@@ -73,6 +63,32 @@ test('killed during writes, the server restarts sound, with every confirmed chan
   const db = new Database(join(dataDir, 'catalog.db'));
   assert.equal(db.pragma('integrity_check', { simple: true }), 'ok');
   db.close();
+});
+
+test('killed right after a confirmed save of each kind, the server has them all, and the photo’s file', async (t) => {
+  const dataDir = folder(t);
+  const server = await start(t, { dataDir });
+  const staff = await signedIn(server);
+  const replies = await Promise.all([
+    staff.post('/products/ov-101', { ...PRODUCT, version: '1' }),
+    staff.post('/photos/new', photoForm()),
+    staff.post('/videos/new', VIDEO),
+    staff.post('/articles/new', ARTICLE),
+    staff.post('/contacts/only', { supportPhone: '555-0100', version: '1' }),
+  ]);
+  await server.stop('SIGKILL');
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [303, 303, 303, 303, 303],
+  );
+
+  const next = await start(t, { dataDir });
+  assert.equal((await catalogNamed(next, 'products', PRODUCT.name))[0].id, 'ov-101');
+  assert.equal((await catalogNamed(next, 'media', VIDEO.title))[0].videoUrl, VIDEO.url);
+  assert.equal((await catalogNamed(next, 'articles', ARTICLE.title))[0].body, ARTICLE.body);
+  assert.equal((await catalogOf(next, 'support')).supportPhone, '555-0100');
+  const [{ imageUrl }] = await catalogNamed(next, 'media', 'Garden wall');
+  assert.deepEqual(Buffer.from(await (await fetch(next.url + imageUrl)).arrayBuffer()), PIXEL);
 });
 
 test('removed sample content stays gone, and a live backup starts with the staff’s own', async (t) => {

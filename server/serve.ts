@@ -3,14 +3,16 @@ import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { settlePassword } from './admin/access/password';
+import { photoFiles } from './admin/uploads';
 import { createApp } from './app';
-import { openDatabase } from './db/open';
+import { openDatabase, type Db } from './db/open';
 import type { Folders } from './folders';
 import { keepHeapSmall } from './heap';
 import { addSampleOnce } from './sample/content';
 import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 3000;
+const SWEEP_EVERY_MS = 60 * 60 * 1000;
 
 function announce(server: Server, folders: Folders): void {
   const { address, port } = server.address() as AddressInfo;
@@ -28,6 +30,19 @@ function announce(server: Server, folders: Folders): void {
   console.log(lines.join('\n'));
 }
 
+function keepPhotosSwept(db: Db, folders: Folders): void {
+  const sweep = (): void => {
+    try {
+      photoFiles(db, folders.photos).sweep();
+    } catch (error) {
+      // A file that cannot be deleted is no reason to stop serving the catalog.
+      console.error(error);
+    }
+  };
+  sweep();
+  setInterval(sweep, SWEEP_EVERY_MS).unref();
+}
+
 export async function serveCatalog(settings: Settings, folders: Folders): Promise<void> {
   keepHeapSmall();
   const db = openDatabase(folders);
@@ -36,6 +51,7 @@ export async function serveCatalog(settings: Settings, folders: Folders): Promis
 
   const server = createServer(getRequestListener(createApp(db, folders).fetch));
   await once(server.listen(settings.port, settings.host), 'listening');
+  keepPhotosSwept(db, folders);
 
   const stop = (): void => {
     server.close(() => db.$client.close());

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import Database from 'better-sqlite3';
 import { startServer } from '../../e2e/support/server';
-import { catalogOf, photoForm, PIXEL, PRODUCT, signedIn, VIDEO } from '../fixtures/staff';
+import { ARTICLE, catalogNamed, catalogOf, photoForm, PRODUCT, refusal, signedIn, VIDEO } from '../fixtures/staff';
 import { readLength, readLink } from './readers';
 
 let server, staff;
@@ -14,23 +13,15 @@ before(async () => {
 });
 after(() => server.stop());
 
-const named = async (call, name) =>
-  (await catalogOf(server, call)).filter((item) => (item.name ?? item.title) === name);
-async function refusal(sending, status, ...texts) {
-  const reply = await sending;
-  const page = await reply.text();
-  assert.equal(reply.status, status);
-  for (const text of texts) assert.ok(page.includes(text), text);
-}
+const named = (call, name) => catalogNamed(server, call, name);
 
-test('a product is read as people type it, and a form sent twice adds it once', async () => {
-  const form = { ...PRODUCT, id: '0123456789abcdef', name: ' Twice ', coverage: '45 sq ft', price: '$1,200.50' };
-  await Promise.all([staff.post('/products/new', form), staff.post('/products/new', form)]);
-  await staff.post('/products/new', { ...form, name: 'After Back' });
-  assert.deepEqual(await named('products', 'Twice'), [
+test('a product is read as people type it', async () => {
+  const form = { ...PRODUCT, id: '0123456789abcdef', name: ' Typed ', coverage: '45 sq ft', price: '$1,200.50' };
+  await staff.post('/products/new', form);
+  assert.deepEqual(await named('products', 'Typed'), [
     {
       id: form.id,
-      name: 'Twice',
+      name: 'Typed',
       category: 'overlay',
       unit: 'bag',
       coverageSqFtPerUnit: 45,
@@ -38,7 +29,46 @@ test('a product is read as people type it, and a form sent twice adds it once', 
       active: true,
     },
   ]);
-  assert.equal((await named('products', 'After Back')).length, 1);
+});
+
+async function sendTwice(path, form) {
+  const replies = await Promise.all([staff.post(path, form), staff.post(path, form)]);
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [303, 303],
+    path,
+  );
+}
+
+for (const [section, call, form, digit] of [
+  ['products', 'products', PRODUCT, 'a'],
+  ['photos', 'media', photoForm(), 'b'],
+  ['videos', 'media', VIDEO, 'c'],
+  ['articles', 'articles', ARTICLE, 'd'],
+]) {
+  test(`${section}: a form sent twice acts once, also after going Back to it`, async () => {
+    const id = digit.repeat(16);
+    const names = ['First', 'After Back', 'After Back again'].map((name) => `${name} ${section}`);
+    const counts = () => Promise.all(names.map(async (name) => (await named(call, name)).length));
+    for (const name of names) await sendTwice(`/${section}/new`, { ...form, id, name, title: name });
+    assert.deepEqual(await counts(), [1, 1, 1]);
+    await sendTwice(`/${section}/${id}`, { ...form, version: '1', name: names[1], title: names[1] });
+    assert.deepEqual(await counts(), [0, 2, 1]);
+    if (section === 'products') return;
+    await sendTwice(`/${section}/${id}/delete?version=2`);
+    assert.deepEqual(await counts(), [0, 1, 1]);
+  });
+}
+
+test('the contacts and a move, sent twice, act once', async () => {
+  await sendTwice('/contacts/only', { version: '1', supportPhone: '555-0100' });
+  const [{ sort }] = await named('media', 'Herringbone brick');
+  await sendTwice(`/photos/herringbone/up?from=${sort}`);
+  const book = (await catalogOf(server, 'media')).filter((item) => item.book === 'horizontalPhotos');
+  assert.deepEqual(
+    book.map(({ id }) => id),
+    ['ashlar', 'flagstone', 'herringbone', 'plank'],
+  );
 });
 
 test('a mistake comes back with its values and its cause', async () => {
@@ -46,9 +76,6 @@ test('a mistake comes back with its values and its cause', async () => {
   await refusal(staff.post('/products/new', form), 422, 'value="forty"', 'Not a number', 'limit is 200', 'Choose one');
   const contacts = { version: '1', supplierOrderEmail: 'a@example.com?bcc=b%40example.org', supportPhone: '555' };
   await refusal(staff.post('/contacts/only', contacts), 422, 'Enter one email address', 'at least 7 digits');
-  const article = (length) => ({ title: 'Long', body: `a${'\r\n'.repeat(length - 2)}b` });
-  await refusal(staff.post('/articles/new', article(10_001)), 422, '10,001 characters');
-  assert.equal((await staff.post('/articles/new', article(10_000))).status, 303);
 });
 
 test('the second of two editors is told, and does not overwrite the first', async () => {
@@ -68,22 +95,6 @@ test('a failed write says so and keeps the form', async (t) => {
   db.exec(`create trigger failing before insert on products begin select raise(abort, 'disk is full'); end`);
   t.after(() => db.exec('drop trigger failing').close());
   await refusal(staff.post('/products/new', PRODUCT), 500, 'Not saved', 'value="Pool Deck Mix"');
-});
-
-test('a photo is judged by its bytes, kept under our name, moved, and deleted with its file', async () => {
-  const upload = (...parts) => staff.post('/photos/new', photoForm(new File(parts, '../../wall.png')));
-  const padding = (total) => Buffer.alloc(total - PIXEL.length);
-  await refusal(upload('<svg/>'), 422, 'JPEG, PNG or WebP picture', 'value="Garden wall"');
-  await refusal(upload(PIXEL, padding(10 * 2 ** 20 + 1)), 422, 'the limit is 10 MB');
-  await upload(PIXEL, padding(10 * 2 ** 20));
-
-  const [{ id, imageUrl, sort }] = await named('media', 'Garden wall');
-  assert.match(imageUrl, /^\/media\/photos\/[\da-f]{32}\.png$/);
-  assert.equal((await (await fetch(server.url + imageUrl)).arrayBuffer()).byteLength, 10 * 2 ** 20);
-  await staff.post(`/photos/${id}/up?from=${sort}`);
-  assert.equal((await catalogOf(server, 'media')).filter(({ book }) => book === 'verticalPhotos').at(-2).id, id);
-  await staff.post(`/photos/${id}/delete?version=1`);
-  assert.deepEqual(readdirSync(join(server.dataDir, 'photos')), []);
 });
 
 test('markup in any field stays text on every page that shows it', async () => {

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import type { Context } from 'hono';
 import { html } from 'hono/html';
 import type { Problems, Reading } from '../../domain/reading';
@@ -57,6 +57,21 @@ export function editPage<Own>(c: Context, editor: Editor<Own>, stored: Stored<Ow
   return editorPage(c, editor, { id: stored.id, version: `${stored.version}`, typed: editor.formOf(stored) });
 }
 
+function differences<Own>(editor: Editor<Own>, facts: Own, stored?: Own): Field[] {
+  const [mine, theirs] = [editor.formOf(facts), stored && editor.formOf(stored)];
+  return editor.fields.filter(({ name }) => mine[name] !== theirs?.[name]);
+}
+
+/**
+ * Going Back to a used Add form and typing another record must not replace the first. The next id follows from the
+ * used one, so that sending the form twice still finds the record that it has just added.
+ */
+function idForNew<Own>(editor: Editor<Own>, id: string, facts: Own): string {
+  const holder = editor.records.find(id);
+  if (!holder || differences(editor, facts, holder).length === 0) return id;
+  return idForNew(editor, createHash('sha256').update(id).digest('hex').slice(0, id.length), facts);
+}
+
 /** Has no await, so no other save can come between the version check and the write. */
 function commit<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
   const { id, version, typed } = state;
@@ -65,20 +80,18 @@ function commit<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
     return editorPage(c, editor, { ...state, ...change });
   };
 
-  const found = editor.records.find(id);
-  if (version !== undefined && !found) {
+  const stored = version === undefined ? undefined : editor.records.find(id);
+  if (version !== undefined && !stored) {
     const above = alertView(
       `Not saved: someone deleted this ${editor.noun} while you were editing. Save adds it again.`,
     );
     return again(409, { id: newRecordId(), version: undefined, above });
   }
-  const stored = version === undefined ? undefined : found;
   const { facts, problems } = editor.read(typed, stored);
   if (!facts) return again(422, { problems });
 
-  const mine = editor.formOf(facts);
-  const theirs = found && editor.formOf(found);
-  const differing = editor.fields.filter(({ name }) => mine[name] !== theirs?.[name]);
+  const savedId = stored ? id : idForNew(editor, id, facts);
+  const differing = differences(editor, facts, editor.records.find(savedId));
   // With nothing different, this is a double tap or an untouched form, and there is nothing to write.
   if (differing.length > 0) {
     if (stored && `${stored.version}` !== version) {
@@ -87,10 +100,9 @@ function commit<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
       const above = alertView(message, differencesView(differing, editor.formOf(stored)));
       return again(409, { version: `${stored.version}`, above });
     }
-    // Going Back to a used Add form and typing another record must not replace the first.
-    editor.records.put({ ...facts, id: found && !stored ? newRecordId() : id, version: (stored?.version ?? 0) + 1 });
+    editor.records.put({ ...facts, id: savedId, version: (stored?.version ?? 0) + 1 });
   }
-  return doneWith(c, `Saved ${editor.titleOf(facts)}.`, listPath(editor, editor.records.find(id)));
+  return doneWith(c, `Saved ${editor.titleOf(facts)}.`, listPath(editor, editor.records.find(savedId)));
 }
 
 /** Handles a posted form: for the record `editedId`, or for a new one. */

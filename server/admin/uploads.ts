@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
-import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { eq } from 'drizzle-orm';
 import { accepted, refused, type Reading } from '../../domain/reading';
+import type { Db } from '../db/open';
+import { media } from '../db/tables';
 import { PHOTOS_PATH } from '../public/media';
 
 export const PHOTO_LIMIT_MB = 10;
@@ -10,15 +13,21 @@ export const MEGABYTE = 1024 * 1024;
 /** How each kind of file starts, in hex. The name and type that a browser sends prove nothing. */
 const SIGNATURES = { jpg: /^ffd8ff/, png: /^89504e470d0a1a0a/, webp: /^52494646.{8}57454250/ };
 const STORED_PHOTO = new RegExp(`^${PHOTOS_PATH}[\\da-f]{32}\\.\\w+$`);
+const PARTIAL = '.incoming';
+/** How long an upload waits for the form that it came with to be saved. */
+const WAIT_MS = 24 * 60 * 60 * 1000;
 
 export type PhotoFiles = {
   /** Stores an upload and gives its path on this server. */
   store(upload: File): Promise<Reading<string>>;
   has(url: string): boolean;
-  discard(url: string): void;
+  /** Deletes a file, unless a record shows it. */
+  release(url: string): void;
+  /** Deletes what abandoned forms and interrupted writes have left. A file that we did not name stays. */
+  sweep(): void;
 };
 
-export function photoFiles(folder: string): PhotoFiles {
+export function photoFiles(db: Db, folder: string): PhotoFiles {
   const fileOf = (url: string): string => join(folder, basename(url));
   const has = (url: string): boolean => STORED_PHOTO.test(url) && existsSync(fileOf(url));
 
@@ -30,11 +39,29 @@ export function photoFiles(folder: string): PhotoFiles {
 
     // Named by content, so an address never changes its picture and can be cached for good.
     const url = `${PHOTOS_PATH}${createHash('sha256').update(bytes).digest('hex').slice(0, 32)}.${extension}`;
-    const partial = join(folder, '.incoming');
+    const partial = join(folder, PARTIAL);
     writeFileSync(partial, bytes, { flush: true });
     renameSync(partial, fileOf(url));
     return accepted(url);
   }
 
-  return { store, has, discard: (url) => has(url) && rmSync(fileOf(url)) };
+  function release(url: string): void {
+    if (has(url) && !db.select().from(media).where(eq(media.url, url)).get()) rmSync(fileOf(url));
+  }
+
+  function sweep(): void {
+    rmSync(join(folder, PARTIAL), { force: true });
+    const shown = new Set(
+      db
+        .select({ url: media.url })
+        .from(media)
+        .all()
+        .map(({ url }) => url),
+    );
+    for (const url of readdirSync(folder).map((name) => PHOTOS_PATH + name)) {
+      if (!shown.has(url) && has(url) && Date.now() - statSync(fileOf(url)).mtimeMs > WAIT_MS) rmSync(fileOf(url));
+    }
+  }
+
+  return { store, has, release, sweep };
 }

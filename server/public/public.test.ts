@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { after, before, test } from 'node:test';
 import * as schemas from '../../domain/catalog/schemas';
 import { startServer } from '../../e2e/support/server';
-import { catalogOf, PRODUCT, signedIn } from '../fixtures/staff';
+import { folder, start } from '../fixtures/running';
+import { ARTICLE, catalogOf, photoForm, PRODUCT, signedIn, VIDEO } from '../fixtures/staff';
 import { webApp } from './web';
 
 let server;
@@ -50,6 +50,30 @@ test('a reply is compressed, open to any origin, and unchanged only until the co
   assert.equal((await fetch(`${server.url}/catalog/products`, { method: 'POST' })).status, 404);
 });
 
+test('each section’s changes show in the next reply of its call', async (t) => {
+  const own = await start(t);
+  const staff = await signedIn(own);
+  const calls = ['products', 'media', 'articles', 'support'];
+  const replies = () => Promise.all(calls.map(async (call) => JSON.stringify(await catalogOf(own, call))));
+  for (const [path, form, expected] of [
+    ['/products/ov-101/retire', {}, ['products']],
+    ['/photos/new', photoForm(), ['media']],
+    ['/videos/new', VIDEO, ['media']],
+    ['/articles/new', ARTICLE, ['articles']],
+    ['/contacts/only', { ...(await catalogOf(own, 'support')), supportPhone: '555-0100', version: '1' }, ['support']],
+    ['/sample', {}, calls],
+  ]) {
+    const earlier = await replies();
+    await staff.post(path, form);
+    const later = await replies();
+    assert.deepEqual(
+      calls.filter((_, at) => earlier[at] !== later[at]),
+      expected,
+      path,
+    );
+  }
+});
+
 test('a video answers each kind of range', async () => {
   const url = `${server.url}/media/sample/slab-layers.mp4`;
   const whole = Buffer.from(await (await fetch(url)).arrayBuffer());
@@ -61,19 +85,18 @@ test('a video answers each kind of range', async () => {
     '-50': [size - 50, size - 1],
     [`9-${size}`]: [9, size - 1],
   };
-  for (const [range, [start, end]] of Object.entries(ranges)) {
+  for (const [range, [first, last]] of Object.entries(ranges)) {
     const reply = await fetch(url, { headers: { range: `bytes=${range}` } });
     assert.equal(reply.status, 206);
-    assert.equal(reply.headers.get('content-range'), `bytes ${start}-${end}/${size}`);
-    assert.ok(whole.subarray(start, end + 1).equals(Buffer.from(await reply.arrayBuffer())));
+    assert.equal(reply.headers.get('content-range'), `bytes ${first}-${last}/${size}`);
+    assert.ok(whole.subarray(first, last + 1).equals(Buffer.from(await reply.arrayBuffer())));
   }
   assert.equal((await fetch(url, { headers: { range: `bytes=${size}-` } })).status, 416);
   assert.equal((await fetch(`${server.url}/media/photos/..%2Fcatalog.db`)).status, 404);
 });
 
 test('the browser build: screens fall back to the index page, and only hashed files are cached', async (t) => {
-  const root = mkdtempSync(join(tmpdir(), 'overlay-web-'));
-  t.after(() => rmSync(root, { recursive: true }));
+  const root = folder(t);
   const font = '/assets/node_modules/@expo/icons.1a2b.ttf';
   for (const file of ['/index.html', '/sw.js', '/_expo/entry-1a2b.js', font]) {
     mkdirSync(dirname(root + file), { recursive: true });

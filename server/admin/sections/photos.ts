@@ -1,10 +1,8 @@
-import { eq } from 'drizzle-orm';
 import type { Hono } from 'hono';
 import { PHOTO_BOOKS } from '../../../domain/catalog/schemas';
 import { accepted, refused } from '../../../domain/reading';
 import type { Db } from '../../db/open';
 import type { Records } from '../../db/records';
-import { media } from '../../db/tables';
 import type { Editor } from '../editor';
 import { readAll } from '../form';
 import { PHOTO_LIMIT_MB, photoFiles, type PhotoFiles } from '../uploads';
@@ -17,7 +15,7 @@ function photoRecords(db: Db, files: PhotoFiles): Records<BookItem> {
   function tidyAfter(id: string, change: () => void): void {
     const url = records.find(id)?.url;
     change();
-    if (url && !db.select().from(media).where(eq(media.url, url)).get()) files.discard(url);
+    if (url) files.release(url);
   }
 
   return {
@@ -28,7 +26,7 @@ function photoRecords(db: Db, files: PhotoFiles): Records<BookItem> {
 }
 
 export function photoRoutes(db: Db, folder: string): Hono {
-  const files = photoFiles(folder);
+  const files = photoFiles(db, folder);
   const editor: Editor<BookItem, BookField | 'photo'> = {
     section: 'photos',
     noun: 'photo',
@@ -47,7 +45,9 @@ export function photoRoutes(db: Db, folder: string): Hono {
       const known = typed.photo === stored?.url || files.has(typed.photo);
       const { facts, problems } = readAll<BookItem>({
         ...bookReadings(db, PHOTO_BOOKS, typed, stored),
-        url: known ? accepted(typed.photo) : refused('Choose a photo'),
+        url: known
+          ? accepted(typed.photo)
+          : refused(typed.photo ? 'That picture is no longer on the server. Choose it again' : 'Choose a photo'),
         durationSeconds: accepted(null),
       });
       return { facts, problems: { ...problems, photo: problems.url } };

@@ -27,7 +27,8 @@ function control({ name, kind, choices }: Field, value: string, { problem, focus
   switch (kind) {
     case 'caption':
     case 'article':
-      return html`<textarea name="${name}" rows="${kind === 'article' ? 16 : 3}" ${state}>${value}</textarea>`;
+      // Browsers drop a line break that comes straight after the tag, so one is there to be dropped.
+      return html`<textarea name="${name}" rows="${kind === 'article' ? 16 : 3}" ${state}>${`\n${value}`}</textarea>`;
     case 'password':
       return html`<input type="password" name="${name}" autocomplete="current-password" ${state} />`;
     case 'photo':
