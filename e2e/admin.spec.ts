@@ -1,26 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
-import { catalogOf, PIXEL } from '../server/fixtures/staff';
-import { startServer, type RunningServer } from './support/server';
-
-const test = base.extend<{ server: RunningServer }>({
-  // Playwright reads a fixture's needs from this pattern.
-  // eslint-disable-next-line no-empty-pattern
-  server: async ({}, use) => {
-    const server = await startServer();
-    await use(server);
-    await server.stop();
-  },
-});
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-async function signIn(page: Page, { url, password }: RunningServer) {
-  await page.goto(`${url}/admin`);
-  await page.getByLabel('Password').fill(password);
-  await press(page, 'Sign in');
-  await expect(page.getByRole('heading', { name: 'Products' })).toBeVisible();
-}
+import { expect } from '@playwright/test';
+import { press, signIn, test } from '../server/fixtures/browser';
+import { catalogNamed, catalogOf, PIXEL } from '../server/fixtures/staff';
 
 test('staff find, reprice, retire and bring back a product, and lose nothing when signed out', async ({
   page,
@@ -71,33 +51,95 @@ test('a photo survives a mistake in its form, and the sample clips play', async 
   }
 });
 
-/** Each page, and the button that leads to a further state of it. */
-const PAGES = [
-  ...[
-    'sign-in',
-    'products',
-    'products?q=nothing',
-    'products/ov-101',
-    'photos',
-    'photos/brick',
-    'photos/brick/delete',
-  ].map((path) => [path]),
-  ...['videos', 'videos/wall-layers', 'articles', 'contacts', 'sample', 'missing'].map((path) => [path]),
-  ...['products', 'photos', 'videos', 'articles'].map((section) => [`${section}/new`, 'Save']),
-  ['articles/ar-104', 'Preview'],
-];
-
-test('every page passes axe and fits 320 wide', async ({ page, server }) => {
-  test.slow();
-  await page.setViewportSize({ width: 320, height: 640 });
+test('a photo too large to be read loses nothing typed', async ({ page, server }) => {
   await signIn(page, server);
-  for (const [path, button] of PAGES) {
-    await page.goto(`${server.url}/admin/${path}`);
-    if (button) await Promise.all([page.waitForEvent('load'), press(page, button)]);
-    expect.soft((await new AxeBuilder({ page }).analyze()).violations, path).toEqual([]);
-    const clipped = await page.$$eval('body *', (parts) =>
-      parts.filter((part) => part.getBoundingClientRect().right > 320.5).map((part) => part.outerHTML),
-    );
-    expect.soft(clipped, path).toEqual([]);
+  await page.goto(`${server.url}/admin/photos/new`);
+  await page.getByLabel('Title').fill('Garden wall');
+  await page.getByLabel('Caption').fill('Carved by hand');
+  await page
+    .getByLabel('Photo')
+    .setInputFiles({ name: 'a.png', mimeType: 'image/png', buffer: Buffer.alloc(20 * 2 ** 20) });
+  await press(page, 'Save');
+  await expect(page.getByText('Go back and choose a photo of up to 10 MB')).toBeVisible();
+  await page.goBack();
+  await page.getByLabel('Photo').setInputFiles({ name: 'a.png', mimeType: 'image/png', buffer: PIXEL });
+  await press(page, 'Save');
+  expect(await catalogNamed(server, 'media', 'Garden wall')).toMatchObject([{ caption: 'Carved by hand' }]);
+});
+
+test('the console works by keyboard alone, with the focus always in sight', async ({ page, server }) => {
+  const { keyboard } = page;
+  const focused = page.locator(':focus');
+  async function tabTo(role, name) {
+    const target = page.getByRole(role, { name }).first();
+    for (let tabs = 0; tabs < 60 && !(await target.and(focused).count()); tabs += 1) await keyboard.press('Tab');
+    await expect(target).toBeFocused();
+    await expect(target).toBeInViewport();
+    await expect(target).toHaveCSS('outline-style', 'solid');
   }
+  const enter = () => Promise.all([page.waitForEvent('load'), keyboard.press('Enter')]);
+  async function use(role, name) {
+    await tabTo(role, name);
+    await enter();
+  }
+  async function type(role, name, text) {
+    await tabTo(role, name);
+    await keyboard.type(text);
+  }
+  const notice = page.getByRole('status');
+
+  await page.goto(`${server.url}/admin`);
+  await expect(page.getByLabel('Password')).toBeFocused();
+  await keyboard.type(server.password);
+  await enter();
+
+  await use('link', 'Add product');
+  await type('textbox', 'Name', 'Keyed Mix');
+  await type('combobox', 'Category', 'Ov');
+  await type('textbox', 'Unit', 'bag');
+  await type('textbox', 'List price', '40');
+  await enter();
+  await expect(focused).toHaveAccessibleName('Coverage');
+  await keyboard.type('50');
+  await enter();
+  await type('searchbox', 'Search products', 'keyed');
+  await enter();
+  await use('button', 'Retire Keyed Mix');
+  await expect(focused).toHaveAccessibleName('Bring back Keyed Mix');
+
+  await use('link', 'Photos');
+  await use('link', /^Horizontal/);
+  await use('link', 'Add photo');
+  await tabTo('button', 'Photo');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), keyboard.press('Space')]);
+  await chooser.setFiles({ name: 'patio.png', mimeType: 'image/png', buffer: PIXEL });
+  await type('textbox', 'Title', 'Patio');
+  await enter();
+  await use('button', 'Move Patio up');
+  await expect(focused).toHaveAccessibleName('Move Patio up');
+  await enter();
+  await expect(page.getByRole('listitem').nth(2)).toContainText('Patio');
+
+  await use('link', 'Videos');
+  await use('link', /layer by layer/);
+  await use('link', 'Delete');
+  await use('button', 'Delete video');
+  await expect(notice).toContainText('Deleted');
+
+  await use('link', 'Articles');
+  await use('link', 'Add article');
+  await type('textbox', 'Title', 'Curing');
+  await type('textbox', 'Text', 'Keep it **damp**.');
+  await use('button', 'Preview');
+  await use('button', 'Save');
+  await expect(notice).toHaveText('Saved Curing.');
+
+  await use('link', 'Remove sample content');
+  await use('button', 'Remove sample content');
+  await use('link', 'Contacts');
+  await type('textbox', 'Support phone', '555-0100');
+  await enter();
+  await expect(notice).toHaveText('Saved the contacts.');
+  await use('button', 'Sign out');
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });

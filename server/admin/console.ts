@@ -69,6 +69,7 @@ function problemPage(error: Error, c: Context): Page {
     'That did not work',
     html`<div class="card">
       <p>${message}</p>
+      ${c.req.method === 'POST' && html`<p>Your browser’s Back button returns to the form as you left it.</p>`}
       <a class="button" href="/admin">Open the console</a>
     </div>`,
   );

@@ -46,11 +46,14 @@ export function editorPage<Own>(c: Context, editor: Editor<Own>, state: FormStat
   const path = `/admin/${section}`;
   const isNew = version === undefined;
   const buttons = html`${editor.preview && html`<button class="button" name="preview" value="yes">Preview</button>`}
-    <a class="button" href="${listPath(editor, editor.records.find(id))}">Cancel</a>
-    ${editor.deletable && !isNew && html`<a class="button danger" href="${path}/${id}/delete">Delete</a>`}`;
-  const action = `${path}/${isNew ? 'new' : id}`;
-  const form = formView({ action, fields, typed, problems, hidden: isNew ? { id } : { version }, buttons });
-  return consolePage(c, section, { title: `${isNew ? 'Add' : 'Edit'} ${noun}`, body: html`${above} ${form}` });
+    <a class="button" href="${listPath(editor, editor.records.find(id))}">Cancel</a>`;
+  const target = `${path}/${isNew ? 'new' : id}`;
+  const form = formView({ action: target, fields, typed, problems, hidden: isNew ? { id } : { version }, buttons });
+  return consolePage(c, section, {
+    title: `${isNew ? 'Add' : 'Edit'} ${noun}`,
+    action: editor.deletable && !isNew ? html`<a class="button danger" href="${target}/delete">Delete</a>` : undefined,
+    body: html`${above} ${form}`,
+  });
 }
 
 export function editPage<Own>(c: Context, editor: Editor<Own>, stored: Stored<Own>): Page {

@@ -1,10 +1,11 @@
 import { Hono, type Context } from 'hono';
+import { html } from 'hono/html';
 import { HTTPException } from 'hono/http-exception';
 import type { Stored } from '../db/records';
 import { editorPage, editPage, listPath, newRecordId, saveForm, type Editor } from './editor';
 import type { Typed } from './form';
-import { confirmView } from './views/form';
-import { consolePage, doneWith, type Page } from './views/page';
+import { alertView, confirmView } from './views/form';
+import { consolePage, doneWith, type Markup, type Page } from './views/page';
 
 /** The record that the path names. */
 export function namedRecord<Own>(c: Context, editor: Editor<Own>): Stored<Own> {
@@ -16,14 +17,14 @@ export function namedRecord<Own>(c: Context, editor: Editor<Own>): Stored<Own> {
 function deleteRoutes<Own>(editor: Editor<Own>): Hono {
   const path = `/admin/${editor.section}`;
 
-  function question(c: Context, stored: Stored<Own>, warning = ''): Page {
-    const body = confirmView({
-      text: `${warning}${editor.titleOf(stored)} will leave the app. This cannot be undone.`,
+  function question(c: Context, stored: Stored<Own>, warning?: Markup): Page {
+    const form = confirmView({
+      text: `“${editor.titleOf(stored)}” will leave the app. This cannot be undone.`,
       action: `${path}/${stored.id}/delete?version=${stored.version}`,
       button: `Delete ${editor.noun}`,
       cancel: `${path}/${stored.id}`,
     });
-    return consolePage(c, editor.section, { title: `Delete this ${editor.noun}?`, body });
+    return consolePage(c, editor.section, { title: `Delete this ${editor.noun}?`, body: html`${warning} ${form}` });
   }
 
   return new Hono()
@@ -33,7 +34,7 @@ function deleteRoutes<Own>(editor: Editor<Own>): Hono {
       if (!stored) return doneWith(c, `The ${editor.noun} is deleted.`, path);
       if (`${stored.version}` !== c.req.query('version')) {
         c.status(409);
-        return question(c, stored, 'Not deleted: someone has just changed it. If you go on, ');
+        return question(c, stored, alertView(`Not deleted: someone has just changed this ${editor.noun}.`));
       }
       editor.records.remove(stored.id);
       return doneWith(c, `Deleted ${editor.titleOf(stored)}.`, listPath(editor, stored));

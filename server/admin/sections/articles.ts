@@ -20,6 +20,9 @@ const PATH = '/admin/articles';
 const markdown = new MarkdownIt({ html: false });
 // The app opens only https links and paths on this server, so the preview links nothing else.
 markdown.validateLink = (link) => /^(https:\/\/|\/(?!\/))/i.test(link);
+// Whatever levels the author picked, the preview's headings sit one below its title, for a screen reader's outline.
+markdown.renderer.rules.heading_open = (tokens, at) => `<h3 class="${tokens[at]?.tag}">`;
+markdown.renderer.rules.heading_close = () => '</h3>';
 
 const dayFormat = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium' });
 

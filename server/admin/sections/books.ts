@@ -2,7 +2,6 @@ import type { Context, Hono } from 'hono';
 import { html } from 'hono/html';
 import { showDuration } from '../../../domain/catalog/duration';
 import { BOOK_LABELS } from '../../../domain/catalog/schemas';
-import { showNumber } from '../../../domain/numbers';
 import { accepted, type Reading } from '../../../domain/reading';
 import { LONG_TEXT_LIMIT, readText } from '../../../domain/text';
 import { lastPlace, moveInBook, placeInBook, type Way } from '../../db/books';
@@ -76,7 +75,7 @@ export function bookRoutes(db: Db, books: Books, editor: Editor<BookItem>): Hono
     const chips = books.map(
       (book) =>
         html`<a href="${path}?book=${book}" aria-current="${book === shown ? 'true' : 'false'}"
-          >${BOOK_LABELS[book]} · ${showNumber(listMedia(db, book).count())}</a
+          >${BOOK_LABELS[book]}</a
         >`,
     );
     const whenEmpty = `No ${noun}s here yet. Add the first one.`;

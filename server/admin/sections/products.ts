@@ -71,7 +71,7 @@ function productsPage(c: Context, db: Db): Page {
   const whenEmpty = search ? 'No product matches. Try fewer words.' : 'No products yet. Add the first one.';
   const body = html`${sampleBanner(db)}
     <form class="search" role="search" action="${PATH}">
-      <input type="search" name="q" value="${search}" aria-label="Search products" placeholder="Name or category" />
+      <input type="search" name="q" value="${search}" aria-label="Search products" placeholder="Find a product" />
       <button class="button">Search</button>
     </form>
     ${pagedList(c, found, (product) => productRow(product, query), whenEmpty)}`;

@@ -1,4 +1,5 @@
 import { html } from 'hono/html';
+import { iconView } from './icons';
 import type { Markup } from './page';
 
 export type Field<Name extends string = string> = {
@@ -20,9 +21,11 @@ function control({ name, kind, choices }: Field, value: string, { problem, focus
     const options = Object.entries(choices).map(
       ([choice, label]) => html`<option value="${choice}" ${choice === value && 'selected'}>${label}</option>`,
     );
-    return html`<select name="${name}" ${state}>
-      ${options}
-    </select>`;
+    return html`<div class="choice">
+      <select name="${name}" ${state}>
+        ${options}</select
+      >${iconView('down')}
+    </div>`;
   }
   switch (kind) {
     case 'caption':
@@ -33,7 +36,7 @@ function control({ name, kind, choices }: Field, value: string, { problem, focus
       return html`<input type="password" name="${name}" autocomplete="current-password" ${state} />`;
     case 'photo':
       // A file input cannot be filled in again, so a form that comes back names the photo already received.
-      return html`${value && html`<img class="chosen" src="${value}" alt="The chosen picture" />`}
+      return html`${value && html`<figure class="chosen"><img src="${value}" alt="The chosen picture" /><small>This picture stays unless you choose another.</small></figure>`}
         <input type="hidden" name="${name}" value="${value}" />
         <input type="file" name="upload" accept="image/jpeg,image/png,image/webp" ${state} />`;
     default:

@@ -13,7 +13,7 @@ export function listRow({ href, title, detail, sample, lead, tail }: RowParts): 
     <a href="${href}">
       ${lead}
       <span
-        ><strong>${title}</strong> <small>${detail} ${sample && html`<span class="pill">Sample</span>`}</small></span
+        ><strong>${title}</strong> ${sample && html`<span class="pill">Sample</span>`} <small>${detail}</small></span
       >
     </a>
     ${tail}

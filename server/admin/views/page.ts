@@ -43,7 +43,7 @@ function frame(c: Context, { title, body, menu, action }: Frame): Page {
           <title>${title} – Catalog console</title>
           <link rel="stylesheet" href="/admin/console.css" />
         </head>
-        <body>
+        <body class="${!menu && 'plain'}">
           <header>
             <div class="column masthead">
               <a class="brand" href="/admin">
