@@ -26,6 +26,12 @@ test('products come by name in pages of 50, searched or not', async () => {
   assert.deepEqual(await titlesAt('/products?q=OVERLAY+creme&page=-1'), names.slice(0, 50));
   assert.deepEqual(await titlesAt('/products?q=OVERLAY+creme&page=2'), names.slice(50));
   assert.deepEqual(await titlesAt('/products?q=%25'), []);
+
+  const id = 'f'.repeat(16);
+  await staff.post('/products/new', { ...PRODUCT, id, name: 'Base', category: 'scratch' });
+  await staff.post(`/products/${id}/retire`);
+  for (const words of ['coat', 'retired', id])
+    assert.deepEqual(await titlesAt(`/products?q=${words}`), ['Base (retired)']);
 });
 
 test('a book comes in pages, and a saved or moved item is followed to its page', async () => {

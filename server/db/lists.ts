@@ -1,4 +1,6 @@
 import { count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { CATEGORY_LABELS } from '../../domain/catalog/schemas';
+import { foldForSearch, matcherFor } from '../../domain/text';
 import type { Db } from './open';
 import { articles, contacts, media, products } from './tables';
 import type { ArticleRow, ContactsRow, MediaRow, ProductRow } from './tables';
@@ -32,16 +34,17 @@ export function listProducts(db: Db): Listing<ProductRow> {
   return listing(db, products, BY_NAME);
 }
 
-export type ProductLabel = Pick<ProductRow, 'id' | 'name' | 'category' | 'active'>;
+const categoryLabels = Object.entries(CATEGORY_LABELS).map(([name, label]) => sql`when ${name} then ${label}`);
+/** All that a search looks at, as one value with the id first: reading a value for each column is far slower. */
+const SEARCH_TEXT = sql`concat_ws(' ', ${products.id}, ${products.name},
+  case ${products.category} ${sql.join(categoryLabels, sql` `)} end, iif(${products.active}, null, 'retired'))`;
 
-/** The products that pass a test which SQL cannot express. Only those asked for are read whole. */
-export function findProducts(db: Db, passes: (product: ProductLabel) => boolean): Pageable<ProductRow> {
-  const labels = db
-    .select({ id: products.id, name: products.name, category: products.category, active: products.active })
-    .from(products)
-    .orderBy(BY_NAME)
-    .all();
-  const ids = labels.filter(passes).map(({ id }) => id);
+/** SQL cannot fold text as the app does, so the words are matched here. Only the rows asked for are read whole. */
+export function findProducts(db: Db, search: string): Pageable<ProductRow> {
+  const matches = matcherFor(search);
+  const query = db.select({ text: SEARCH_TEXT }).from(products).orderBy(BY_NAME).toSQL();
+  const texts = db.$client.prepare<unknown[], string>(query.sql).pluck().all(query.params);
+  const ids = texts.filter((text) => matches(foldForSearch(text))).map((text) => text.slice(0, text.indexOf(' ')));
   const withIds = (wanted: string[]): ProductRow[] =>
     listing(db, products, BY_NAME, inArray(products.id, wanted)).all();
   return { count: () => ids.length, part: (offset, limit) => withIds(ids.slice(offset, offset + limit)) };

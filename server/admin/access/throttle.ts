@@ -3,7 +3,7 @@ const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 15 * 60 * 1000;
 const MOST_CLIENTS = 10_000;
 
-export type Throttle = {
+type Throttle = {
   /** Counts a try and gives 0, or gives the seconds left to wait. */
   take(client: string, now: number): number;
   forgive(client: string): void;

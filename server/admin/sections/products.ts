@@ -4,8 +4,7 @@ import { html } from 'hono/html';
 import { productFormOf, readProductForm, type ProductForm } from '../../../domain/catalog/productForm';
 import { CATEGORY_LABELS, PRODUCT_CATEGORIES } from '../../../domain/catalog/schemas';
 import { showMoney, showNumber } from '../../../domain/numbers';
-import { foldForSearch, matcherFor } from '../../../domain/text';
-import { findProducts, listProducts, type ProductLabel } from '../../db/lists';
+import { findProducts, listProducts } from '../../db/lists';
 import type { Db } from '../../db/open';
 import { recordsOf, type Facts } from '../../db/records';
 import { products, type ProductRow } from '../../db/tables';
@@ -59,14 +58,9 @@ function productRow(product: ProductRow, query: string): Markup {
   });
 }
 
-function searchText({ id, name, category, active }: ProductLabel): string {
-  return foldForSearch(`${id} ${name} ${CATEGORY_LABELS[category]} ${active ? '' : 'retired'}`);
-}
-
 function productsPage(c: Context, db: Db): Page {
   const search = c.req.query('q')?.trim() ?? '';
-  const matches = matcherFor(search);
-  const found = search ? findProducts(db, (product) => matches(searchText(product))) : listProducts(db);
+  const found = search ? findProducts(db, search) : listProducts(db);
   const query = listQuery(c);
   const whenEmpty = search ? 'No product matches. Try fewer words.' : 'No products yet. Add the first one.';
   const body = html`${sampleBanner(db)}

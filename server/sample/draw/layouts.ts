@@ -1,7 +1,7 @@
 import { chance } from './noise';
 
 /** Which stone a point is on, and how far inside that stone's edge. */
-export type Spot = { stone: number; inside: number };
+type Spot = { stone: number; inside: number };
 export type Layout = (x: number, y: number) => Spot;
 
 function inBox(stone: number, [x, y]: [number, number], [width, height]: [number, number]): Spot {
