@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
-import { folder, start } from '../fixtures/running';
+import { folder, start } from '../fixtures/running.test.support';
 import { catalogNamed, photoForm, PIXEL, refusal, signedIn } from '../fixtures/staff';
 
 const MEGABYTE = 2 ** 20;
