@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import type { Context } from 'hono';
 import { html } from 'hono/html';
 import type { Problems, Reading } from '../../domain/reading';
@@ -18,6 +18,8 @@ export type Editor<Own, Name extends string = string> = {
   formOf(facts: Own): Typed<Name>;
   read(typed: Typed<Name>, stored?: Own): FormReading<Own>;
   deletable?: boolean;
+  /** The address of the list that shows a record, if not the section's first page. */
+  listOf?(facts: Own): string;
   preview?(typed: Typed<Name>): Markup;
   /** Stores the file sent for the field named `photo`, and gives that field's value. */
   takeUpload?(upload: File): Promise<Reading<string>>;
@@ -34,21 +36,43 @@ type FormState = {
 
 export const newRecordId = (): string => randomBytes(8).toString('hex');
 
+export function listPath<Own>(editor: Editor<Own>, facts?: Own): string {
+  return (facts && editor.listOf?.(facts)) ?? `/admin/${editor.section}`;
+}
+
 export function editorPage<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
   const { section, noun, fields } = editor;
   const { id, version, typed, problems = {}, above } = state;
   const path = `/admin/${section}`;
   const isNew = version === undefined;
   const buttons = html`${editor.preview && html`<button class="button" name="preview" value="yes">Preview</button>`}
-    <a class="button" href="${path}">Cancel</a>
-    ${editor.deletable && !isNew && html`<a class="button danger" href="${path}/${id}/delete">Delete</a>`}`;
-  const action = `${path}/${isNew ? 'new' : id}`;
-  const form = formView({ action, fields, typed, problems, hidden: isNew ? { id } : { version }, buttons });
-  return consolePage(c, section, { title: `${isNew ? 'Add' : 'Edit'} ${noun}`, body: html`${above} ${form}` });
+    <a class="button" href="${listPath(editor, editor.records.find(id))}">Cancel</a>`;
+  const target = `${path}/${isNew ? 'new' : id}`;
+  const form = formView({ action: target, fields, typed, problems, hidden: isNew ? { id } : { version }, buttons });
+  return consolePage(c, section, {
+    title: `${isNew ? 'Add' : 'Edit'} ${noun}`,
+    action: editor.deletable && !isNew ? html`<a class="button danger" href="${target}/delete">Delete</a>` : undefined,
+    body: html`${above} ${form}`,
+  });
 }
 
 export function editPage<Own>(c: Context, editor: Editor<Own>, stored: Stored<Own>): Page {
   return editorPage(c, editor, { id: stored.id, version: `${stored.version}`, typed: editor.formOf(stored) });
+}
+
+function differences<Own>(editor: Editor<Own>, facts: Own, stored?: Own): Field[] {
+  const [mine, theirs] = [editor.formOf(facts), stored && editor.formOf(stored)];
+  return editor.fields.filter(({ name }) => mine[name] !== theirs?.[name]);
+}
+
+/**
+ * Going Back to a used Add form and typing another record must not replace the first. The next id follows from the
+ * used one, so that sending the form twice still finds the record that it has just added.
+ */
+function idForNew<Own>(editor: Editor<Own>, id: string, facts: Own): string {
+  const holder = editor.records.find(id);
+  if (!holder || differences(editor, facts, holder).length === 0) return id;
+  return idForNew(editor, createHash('sha256').update(id).digest('hex').slice(0, id.length), facts);
 }
 
 /** Has no await, so no other save can come between the version check and the write. */
@@ -59,20 +83,18 @@ function commit<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
     return editorPage(c, editor, { ...state, ...change });
   };
 
-  const found = editor.records.find(id);
-  if (version !== undefined && !found) {
+  const stored = version === undefined ? undefined : editor.records.find(id);
+  if (version !== undefined && !stored) {
     const above = alertView(
       `Not saved: someone deleted this ${editor.noun} while you were editing. Save adds it again.`,
     );
     return again(409, { id: newRecordId(), version: undefined, above });
   }
-  const stored = version === undefined ? undefined : found;
   const { facts, problems } = editor.read(typed, stored);
   if (!facts) return again(422, { problems });
 
-  const mine = editor.formOf(facts);
-  const theirs = found && editor.formOf(found);
-  const differing = editor.fields.filter(({ name }) => mine[name] !== theirs?.[name]);
+  const savedId = stored ? id : idForNew(editor, id, facts);
+  const differing = differences(editor, facts, editor.records.find(savedId));
   // With nothing different, this is a double tap or an untouched form, and there is nothing to write.
   if (differing.length > 0) {
     if (stored && `${stored.version}` !== version) {
@@ -81,10 +103,9 @@ function commit<Own>(c: Context, editor: Editor<Own>, state: FormState): Page {
       const above = alertView(message, differencesView(differing, editor.formOf(stored)));
       return again(409, { version: `${stored.version}`, above });
     }
-    // Going Back to a used Add form and typing another record must not replace the first.
-    editor.records.put({ ...facts, id: found && !stored ? newRecordId() : id, version: (stored?.version ?? 0) + 1 });
+    editor.records.put({ ...facts, id: savedId, version: (stored?.version ?? 0) + 1 });
   }
-  return doneWith(c, `Saved ${editor.titleOf(facts)}.`, `/admin/${editor.section}`);
+  return doneWith(c, `Saved ${editor.titleOf(facts)}.`, listPath(editor, editor.records.find(savedId)));
 }
 
 /** Handles a posted form: for the record `editedId`, or for a new one. */

@@ -1,9 +1,11 @@
 import { Hono, type Context } from 'hono';
+import { html } from 'hono/html';
 import { HTTPException } from 'hono/http-exception';
 import type { Stored } from '../db/records';
-import { editorPage, editPage, newRecordId, saveForm, type Editor } from './editor';
-import { confirmView } from './views/form';
-import { consolePage, doneWith, type Page } from './views/page';
+import { editorPage, editPage, listPath, newRecordId, saveForm, type Editor } from './editor';
+import type { Typed } from './form';
+import { alertView, confirmView } from './views/form';
+import { consolePage, doneWith, type Markup, type Page } from './views/page';
 
 /** The record that the path names. */
 export function namedRecord<Own>(c: Context, editor: Editor<Own>): Stored<Own> {
@@ -15,14 +17,14 @@ export function namedRecord<Own>(c: Context, editor: Editor<Own>): Stored<Own> {
 function deleteRoutes<Own>(editor: Editor<Own>): Hono {
   const path = `/admin/${editor.section}`;
 
-  function question(c: Context, stored: Stored<Own>, warning = ''): Page {
-    const body = confirmView({
-      text: `${warning}${editor.titleOf(stored)} will leave the app. This cannot be undone.`,
+  function question(c: Context, stored: Stored<Own>, warning?: Markup): Page {
+    const form = confirmView({
+      text: `“${editor.titleOf(stored)}” will leave the app. This cannot be undone.`,
       action: `${path}/${stored.id}/delete?version=${stored.version}`,
       button: `Delete ${editor.noun}`,
       cancel: `${path}/${stored.id}`,
     });
-    return consolePage(c, editor.section, { title: `Delete this ${editor.noun}?`, body });
+    return consolePage(c, editor.section, { title: `Delete this ${editor.noun}?`, body: html`${warning} ${form}` });
   }
 
   return new Hono()
@@ -32,17 +34,20 @@ function deleteRoutes<Own>(editor: Editor<Own>): Hono {
       if (!stored) return doneWith(c, `The ${editor.noun} is deleted.`, path);
       if (`${stored.version}` !== c.req.query('version')) {
         c.status(409);
-        return question(c, stored, 'Not deleted: someone has just changed it. If you go on, ');
+        return question(c, stored, alertView(`Not deleted: someone has just changed this ${editor.noun}.`));
       }
       editor.records.remove(stored.id);
-      return doneWith(c, `Deleted ${editor.titleOf(stored)}.`, path);
+      return doneWith(c, `Deleted ${editor.titleOf(stored)}.`, listPath(editor, stored));
     });
 }
 
 /** The add, edit and delete pages of one kind of record. */
 export function recordRoutes<Own>(editor: Editor<Own>): Hono {
+  // A link to the Add form may pick from its drop-down lists, but types nothing.
+  const lists = editor.fields.filter(({ choices }) => choices);
+  const picked = (c: Context): Typed => Object.fromEntries(lists.map(({ name }) => [name, c.req.query(name) ?? '']));
   const routes = new Hono()
-    .get('/new', (c) => editorPage(c, editor, { id: newRecordId(), typed: {} }))
+    .get('/new', (c) => editorPage(c, editor, { id: newRecordId(), typed: picked(c) }))
     .post('/new', (c) => saveForm(c, editor))
     .get('/:id', (c) => editPage(c, editor, namedRecord(c, editor)))
     .post('/:id', (c) => saveForm(c, editor, c.req.param('id')));

@@ -1,22 +1,62 @@
-import { desc, sql } from 'drizzle-orm';
+import { count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { CATEGORY_LABELS } from '../../domain/catalog/schemas';
+import { foldForSearch, matcherFor } from '../../domain/text';
 import type { Db } from './open';
 import { articles, contacts, media, products } from './tables';
 import type { ArticleRow, ContactsRow, MediaRow, ProductRow } from './tables';
 
-export function listProducts(db: Db): ProductRow[] {
-  return db
-    .select()
-    .from(products)
-    .orderBy(sql`${products.name} collate nocase`, products.id)
-    .all();
+/** Rows in order, read only as far as they are asked for. */
+export type Pageable<Row> = { count(): number; part(offset: number, limit: number): Row[] };
+type Listing<Row> = Pageable<Row> & { all(): Row[] };
+
+type ListedTable = typeof products | typeof media | typeof articles;
+
+function listing<Table extends ListedTable>(
+  db: Db,
+  table: Table,
+  order: SQL,
+  only?: SQL,
+): Listing<Table['$inferSelect']> {
+  // Drizzle cannot work out row types for a table that is itself a type parameter.
+  const anyTable: ListedTable = table;
+  const rows = () => db.select().from(anyTable).where(only).orderBy(order);
+  return {
+    count: () => db.select({ rows: count() }).from(anyTable).where(only).get()?.rows ?? 0,
+    all: () => rows().all(),
+    part: (offset, limit) => rows().limit(limit).offset(offset).all(),
+  };
 }
 
-export function listMedia(db: Db): MediaRow[] {
-  return db.select().from(media).orderBy(media.book, media.sort).all();
+// Each order below has its index in tables.ts.
+const BY_NAME = sql`${products.name} collate nocase, ${products.id}`;
+
+export function listProducts(db: Db): Listing<ProductRow> {
+  return listing(db, products, BY_NAME);
 }
 
-export function listArticles(db: Db): ArticleRow[] {
-  return db.select().from(articles).orderBy(desc(articles.updatedAt), articles.id).all();
+const categoryLabels = Object.entries(CATEGORY_LABELS).map(([name, label]) => sql`when ${name} then ${label}`);
+/** All that a search looks at, as one value with the id first: reading a value for each column is far slower. */
+const SEARCH_TEXT = sql`concat_ws(' ', ${products.id}, ${products.name},
+  case ${products.category} ${sql.join(categoryLabels, sql` `)} end, iif(${products.active}, null, 'retired'))`;
+
+/** SQL cannot fold text as the app does, so the words are matched here. Only the rows asked for are read whole. */
+export function findProducts(db: Db, search: string): Pageable<ProductRow> {
+  const matches = matcherFor(search);
+  const query = db.select({ text: SEARCH_TEXT }).from(products).orderBy(BY_NAME).toSQL();
+  const texts = db.$client.prepare<unknown[], string>(query.sql).pluck().all(query.params);
+  const ids = texts.filter((text) => matches(foldForSearch(text))).map((text) => text.slice(0, text.indexOf(' ')));
+  const withIds = (wanted: string[]): ProductRow[] =>
+    listing(db, products, BY_NAME, inArray(products.id, wanted)).all();
+  return { count: () => ids.length, part: (offset, limit) => withIds(ids.slice(offset, offset + limit)) };
+}
+
+/** The items of one book, or of them all. */
+export function listMedia(db: Db, book?: MediaRow['book']): Listing<MediaRow> {
+  return listing(db, media, sql`${media.book}, ${media.sort}`, book && eq(media.book, book));
+}
+
+export function listArticles(db: Db): Listing<ArticleRow> {
+  return listing(db, articles, sql`${desc(articles.updatedAt)}, ${articles.id}`);
 }
 
 export function currentContacts(db: Db): ContactsRow {
