@@ -2,7 +2,8 @@ import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import Database from 'better-sqlite3';
-import { press, signIn, test } from '../server/fixtures/browser.test.support';
+import { test } from './support/app';
+import { press, signIn } from './support/console';
 import { ARTICLE, photoForm, PIXEL, PRODUCT, signedIn, VIDEO } from '../server/fixtures/staff';
 
 /** With TOUR_WIDTHS=360,390,820, each state is also photographed at those widths, and with enlarged text. */

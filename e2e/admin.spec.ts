@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { press, signIn, test } from '../server/fixtures/browser.test.support';
+import { test } from './support/app';
+import { press, signIn } from './support/console';
 import { catalogNamed, catalogOf, PIXEL } from '../server/fixtures/staff';
 
 test('staff find, reprice, retire and bring back a product, and lose nothing when signed out', async ({

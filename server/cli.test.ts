@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { FROM_SOURCE, REPO_ROOT } from '../e2e/support/server';
 import { version } from '../package.json';
-import { folder, start } from './fixtures/running.test.support';
+import { folder, start } from '../e2e/support/scoped';
 import { ARTICLE, catalogNamed, catalogOf, photoForm, PIXEL, PRODUCT, signedIn, VIDEO } from './fixtures/staff';
 
 function run(args, env) {

@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
-import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
-import { folder, start } from '../fixtures/running.test.support';
+import { folder, start } from '../../e2e/support/scoped';
 import { catalogNamed, photoForm, PIXEL, refusal, signedIn } from '../fixtures/staff';
 
 const MEGABYTE = 2 ** 20;
 /** Pictures of different sizes are different files. */
 const picture = (size) => photoForm(new File([PIXEL, Buffer.alloc(size - PIXEL.length)], '../../wall.png'));
-const filesOf = ({ dataDir }) => readdirSync(join(dataDir, 'photos')).sort();
+const filesOf = ({ dataDir }) =>
+  readdirSync(join(dataDir, 'photos'))
+    .filter((name) => !name.endsWith('.waiting'))
+    .sort();
 
 test('a photo is judged by its bytes and its size, and a refused one leaves no file', async (t) => {
   const server = await start(t);
@@ -67,7 +70,8 @@ test('an upload whose form was never saved is swept after a day, and nothing els
   }
   function aged(name, hours) {
     const then = new Date(Date.now() - hours * 3_600_000);
-    utimesSync(join(dataDir, 'photos', name), then, then);
+    for (const file of readdirSync(join(dataDir, 'photos')).filter((other) => other.startsWith(name)))
+      utimesSync(join(dataDir, 'photos', file), then, then);
     return name;
   }
   const saved = await leftBy('/photos/new', picture(100), 25);
@@ -83,4 +87,9 @@ test('an upload whose form was never saved is swept after a day, and nothing els
   const form = { title: 'Late', book: 'verticalPhotos', photo: `/media/photos/${waiting}` };
   await (await signedIn(next)).post('/photos/new', form);
   assert.equal(basename((await catalogNamed(next, 'media', 'Late'))[0].imageUrl), waiting);
+  await next.stop();
+
+  aged(waiting, 25);
+  rmSync(join(dataDir, 'catalog.db'));
+  assert.deepEqual(filesOf(await start(t, { dataDir })), [saved, waiting, foreign].sort());
 });

@@ -14,6 +14,8 @@ export const MEGABYTE = 1024 * 1024;
 const SIGNATURES = { jpg: /^ffd8ff/, png: /^89504e470d0a1a0a/, webp: /^52494646.{8}57454250/ };
 const STORED_PHOTO = new RegExp(`^${PHOTOS_PATH}[\\da-f]{32}\\.\\w+$`);
 const PARTIAL = '.incoming';
+/** Ends the name of an empty file that marks an upload as waiting for its form. */
+const WAITING = '.waiting';
 /** How long an upload waits for the form that it came with to be saved. */
 const WAIT_MS = 24 * 60 * 60 * 1000;
 
@@ -21,9 +23,11 @@ export type PhotoFiles = {
   /** Stores an upload and gives its path on this server. */
   store(upload: File): Promise<Reading<string>>;
   has(url: string): boolean;
+  /** Notes that a record now shows the upload. */
+  keep(url: string): void;
   /** Deletes a file, unless a record shows it. */
   release(url: string): void;
-  /** Deletes what abandoned forms and interrupted writes have left. A file that we did not name stays. */
+  /** Deletes what abandoned forms and interrupted writes have left. Only a waiting upload goes, so a start with the wrong database costs no photo. */
   sweep(): void;
 };
 
@@ -41,8 +45,13 @@ export function photoFiles(db: Db, folder: string): PhotoFiles {
     const url = `${PHOTOS_PATH}${createHash('sha256').update(bytes).digest('hex').slice(0, 32)}.${extension}`;
     const partial = join(folder, PARTIAL);
     writeFileSync(partial, bytes, { flush: true });
+    writeFileSync(fileOf(url) + WAITING, '');
     renameSync(partial, fileOf(url));
     return accepted(url);
+  }
+
+  function keep(url: string): void {
+    rmSync(fileOf(url) + WAITING, { force: true });
   }
 
   function release(url: string): void {
@@ -51,17 +60,12 @@ export function photoFiles(db: Db, folder: string): PhotoFiles {
 
   function sweep(): void {
     rmSync(join(folder, PARTIAL), { force: true });
-    const shown = new Set(
-      db
-        .select({ url: media.url })
-        .from(media)
-        .all()
-        .map(({ url }) => url),
-    );
-    for (const url of readdirSync(folder).map((name) => PHOTOS_PATH + name)) {
-      if (!shown.has(url) && has(url) && Date.now() - statSync(fileOf(url)).mtimeMs > WAIT_MS) rmSync(fileOf(url));
+    for (const mark of readdirSync(folder).filter((name) => name.endsWith(WAITING))) {
+      if (Date.now() - statSync(join(folder, mark)).mtimeMs < WAIT_MS) continue;
+      release(PHOTOS_PATH + basename(mark, WAITING));
+      rmSync(join(folder, mark));
     }
   }
 
-  return { store, has, release, sweep };
+  return { store, has, keep, release, sweep };
 }

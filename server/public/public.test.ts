@@ -4,7 +4,7 @@ import { dirname } from 'node:path';
 import { after, before, test } from 'node:test';
 import * as schemas from '../../domain/catalog/schemas';
 import { startServer } from '../../e2e/support/server';
-import { folder, start } from '../fixtures/running.test.support';
+import { folder, start } from '../../e2e/support/scoped';
 import { ARTICLE, catalogOf, photoForm, PRODUCT, signedIn, VIDEO } from '../fixtures/staff';
 import { webApp } from './web';
 

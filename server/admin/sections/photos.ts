@@ -20,7 +20,10 @@ function photoRecords(db: Db, files: PhotoFiles): Records<BookItem> {
 
   return {
     find: records.find,
-    put: (photo) => tidyAfter(photo.id, () => records.put(photo)),
+    put: (photo) => {
+      tidyAfter(photo.id, () => records.put(photo));
+      files.keep(photo.url);
+    },
     remove: (id) => tidyAfter(id, () => records.remove(id)),
   };
 }
