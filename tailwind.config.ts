@@ -14,8 +14,6 @@ export default {
   content: ['./components/**/*.{ts,tsx}', '!./components/**/*.test.tsx'],
   presets: [nativewind],
   darkMode: 'class',
-  // Otherwise every element gets some fifty variables, which a browser works out again each time that it restyles one.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Tailwind's reset paints placeholders with gray 400, whose default is too pale to read.
     colors: { ...palette, transparent: 'transparent', gray: { 400: palette.slate } },

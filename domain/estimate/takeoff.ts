@@ -66,8 +66,10 @@ export function takeoffOf({ lines, area }: Pick<Estimate, 'lines' | 'area'>): Ta
   return takeOffLines(lines, area);
 }
 
+const byProduct = remembered(({ lines }: Takeoff) => new Map(lines.map((worked) => [worked.line.product.id, worked])));
+
 export function workedLineOf(estimate: Estimate, productId: string): TakeoffLine | undefined {
-  return takeoffOf(estimate).lines.find(({ line }) => line.product.id === productId);
+  return byProduct(takeoffOf(estimate)).get(productId);
 }
 
 export function showQuantity({ units, line }: TakeoffLine): string {
