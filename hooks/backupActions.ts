@@ -1,10 +1,13 @@
-import { backupSizeProblem, backupText, readBackup } from '@/domain/backup';
+import isEqual from 'lodash/isEqual';
+import { backupSizeProblem, backupText, readBackup, type Holdings } from '@/domain/backup';
 import { localDay } from '@/domain/dates';
+import type { Profile } from '@/domain/profile';
 import { accepted, refused, type Reading } from '@/domain/reading';
 import { showCount } from '@/domain/units';
 import { pickFile, shareText } from '@/services/device/files';
 import { tellFailed } from '@/services/device/toast';
 import { currentHoldings, restoreHoldings } from '@/stores/backup';
+import { savedProfile } from '@/stores/records';
 
 export function saveBackup(): Promise<void> {
   const now = new Date();
@@ -25,9 +28,25 @@ function summaryOf(written: Awaited<ReturnType<typeof restoreHoldings>>): string
   return `Added or updated: ${counts.join(', ')}. ${written.renumbered.length > 0 ? renumbered : 'Nothing was removed.'}`;
 }
 
+export type Restored = {
+  summary: string;
+  /** The backup's profile, when the device has a different and newer one, which was kept. */
+  passedOver?: Profile;
+};
+
+export function adoptProfile(profile: Profile): Promise<boolean> {
+  return savedProfile.put({ ...profile, updatedAt: new Date().toISOString() });
+}
+
+function passedOver({ profile }: Holdings): Profile | undefined {
+  return profile && !isEqual({ ...profile, updatedAt: '' }, { ...savedProfile.get(), updatedAt: '' })
+    ? profile
+    : undefined;
+}
+
 /** Answers what was restored, or why not. Undefined when no file was chosen. */
-export async function restoreBackup(): Promise<Reading<string> | undefined> {
-  const unchanged = (cause: string): Reading<string> => refused(`${cause} Nothing was changed.`);
+export async function restoreBackup(): Promise<Reading<Restored> | undefined> {
+  const unchanged = (cause: string): Reading<Restored> => refused(`${cause} Nothing was changed.`);
   let backup;
   try {
     const file = await pickFile();
@@ -39,8 +58,9 @@ export async function restoreBackup(): Promise<Reading<string> | undefined> {
     return unchanged('The file couldn’t be opened.');
   }
   if (!backup.value) return unchanged(backup.problem);
-  return restoreHoldings(backup.value).then(
-    (written) => accepted(summaryOf(written)),
+  const holdings = backup.value;
+  return restoreHoldings(holdings).then(
+    (written) => accepted({ summary: summaryOf(written), passedOver: passedOver(holdings) }),
     () => refused('Storage is full or failing, so only part came back. Make room, then restore the same file again.'),
   );
 }

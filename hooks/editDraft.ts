@@ -1,5 +1,5 @@
 import type { Estimate } from '@/domain/estimate/schema';
-import { isReadOnly } from '@/domain/estimate/status';
+import { AS_DRAFT, isReadOnly } from '@/domain/estimate/status';
 import { changeDraft } from '@/stores/draft';
 import { confirm } from './confirm';
 import { openDraft } from './useDraft';
@@ -15,13 +15,14 @@ function warnOnce(): Promise<boolean> {
   return warning;
 }
 
-/** The one way that a person's edit reaches the open estimate. A draft takes it at once; a sent one asks first. */
+/** The one way that a person's edit reaches the open estimate. A draft takes it at once; a sent one asks first, unless the edit is to private notes. */
 export function editDraft(change: Partial<Estimate>): void {
   const estimate = openDraft();
   const isReal = Object.entries(change).some(([field, value]) => estimate[field as keyof Estimate] !== value);
   if (!isReal || isReadOnly(estimate)) return;
-  if (estimate.status === 'draft') return changeDraft(change);
+  const isPrivate = Object.keys(change).every((field) => field === 'privateNotes');
+  if (estimate.status === 'draft' || isPrivate) return changeDraft(change);
   void warnOnce().then((agreed) => {
-    if (agreed && openDraft().id === estimate.id) changeDraft({ ...change, status: 'draft', issuedOn: null });
+    if (agreed && openDraft().id === estimate.id) changeDraft({ ...change, ...AS_DRAFT });
   });
 }

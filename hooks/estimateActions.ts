@@ -1,15 +1,21 @@
-import { router } from 'expo-router';
+import { showDay } from '@/domain/dates';
 import { customerLabel } from '@/domain/estimate/archive';
 import { bidWarning, figuresOf } from '@/domain/estimate/figures';
 import type { Estimate, EstimateStatus } from '@/domain/estimate/schema';
-import { withStatus } from '@/domain/estimate/status';
+import { expiredOn, withStatus } from '@/domain/estimate/status';
+import type { EstimateStep } from '@/domain/estimate/steps';
 import { tellDone, tellFailed } from '@/services/device/toast';
 import { deleteEstimate, duplicateEstimate, flushDraft, reviseEstimate, saveDraft } from '@/stores/draft';
-import { startJobOrder } from '@/stores/orderBook';
-import { onShow } from '@/stores/records';
+import { onShow, savedProfile } from '@/stores/records';
 import { confirm } from './confirm';
 import { pushStep } from './estimateRoutes';
 import { openPreview } from './mailRoutes';
+import { openDraft } from './useDraft';
+
+/** From Pricing to a step of the open estimate, which leads back in one tap. */
+export function editStep(step: EstimateStep): void {
+  pushStep({ id: openDraft().id, step, detour: 'edit' });
+}
 
 export async function saveEstimate({ jobNumber }: Estimate): Promise<void> {
   if (await saveDraft()) tellDone(`Estimate ${jobNumber} saved`);
@@ -17,6 +23,12 @@ export async function saveEstimate({ jobNumber }: Estimate): Promise<void> {
 
 export async function emailEstimate(estimate: Estimate): Promise<void> {
   flushDraft();
+  const expired = expiredOn(estimate, new Date());
+  if (expired) {
+    const message = 'Renewing returns it to draft, and its days of validity start again when you send it.';
+    if (!(await confirm({ title: `This estimate expired on ${showDay(expired)}`, message, yes: 'Renew' }))) return;
+    await setStatus(estimate, 'draft');
+  }
   const warning = bidWarning(figuresOf(estimate));
   if (!warning || (await confirm({ ...warning, yes: 'Email anyway' }))) openPreview('estimate', estimate.id);
 }
@@ -24,10 +36,6 @@ export async function emailEstimate(estimate: Estimate): Promise<void> {
 export function emailMaterialList({ id }: Estimate): void {
   flushDraft();
   openPreview('materialList', id);
-}
-
-export function createProductOrder(estimate: Estimate): void {
-  router.push({ pathname: '/order/[id]', params: { id: startJobOrder(estimate).id } });
 }
 
 export async function showCustomer({ id }: Estimate): Promise<void> {
@@ -38,7 +46,7 @@ export async function showCustomer({ id }: Estimate): Promise<void> {
 }
 
 export async function setStatus({ id }: Estimate, status: EstimateStatus): Promise<void> {
-  await reviseEstimate(id, (estimate) => withStatus(estimate, status, new Date()));
+  await reviseEstimate(id, (estimate) => withStatus(estimate, status, new Date(), savedProfile.get()?.disclaimer));
 }
 
 export function duplicate(estimate: Estimate): void {

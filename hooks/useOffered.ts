@@ -21,8 +21,14 @@ export function useCatalogNote(): CatalogNote | undefined {
     return { title: 'Connect once to load products', detail: 'Custom products work with no signal.', isWarning: true };
   }
   const updated = `Updated ${showInstant(fetchedAt)}`;
-  if (reach === 'offline') return { title: 'Saved catalog', detail: updated, isWarning: true };
   const isSample = data.some((product) => product.sample);
+  if (reach === 'offline') {
+    return {
+      title: 'Saved catalog',
+      detail: isSample ? `${updated}. Its sample prices are made up.` : updated,
+      isWarning: true,
+    };
+  }
   return {
     title: isSample ? 'Sample catalog: prices are made up' : 'Supplier’s catalog',
     detail: updated,

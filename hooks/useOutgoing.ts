@@ -34,10 +34,10 @@ export type Outgoing = {
 
 type Sources = { profile: Profile; support?: SupportConfig; now: Date };
 
-function logWithEstimate(estimate: Estimate, type: EmailEntry['type'], to: string): () => void {
+function logWithEstimate(estimate: Estimate, type: EmailEntry['type'], to: string, profile: Profile): () => void {
   const bid = type === 'estimate' ? bidOf(estimate)?.toFixed(2) : undefined;
   const entry = { id: newId(), type, to, at: new Date().toISOString(), bid };
-  void reviseEstimate(estimate.id, (current) => withEmail(current, entry));
+  void reviseEstimate(estimate.id, (current) => withEmail(current, entry, profile.disclaimer));
   return () => void reviseEstimate(estimate.id, (current) => withoutEmail(current, entry.id, estimate));
 }
 
@@ -51,13 +51,14 @@ function suppliers({ profile, support }: Sources): Recipient[] {
 function customerMail(estimate: Estimate, { profile, now }: Sources): Outgoing | undefined {
   const offer = customerOfferOf(estimate, now);
   if (!offer || firstUnfinishedStep(estimate, [])) return undefined;
+  const earlier = estimate.emails.filter(({ type, to }) => type === 'estimate' && to !== profile.email).at(-1);
   return {
     document: customerEstimateDocument(offer, profile),
     recipients: [
-      { label: 'Customer', address: offer.customer.email },
+      { label: 'Customer', address: offer.customer.email || (earlier?.to ?? '') },
       { label: 'Me', address: profile.email },
     ],
-    record: (to) => logWithEstimate(estimate, 'estimate', to),
+    record: (to) => logWithEstimate(estimate, 'estimate', to, profile),
   };
 }
 
@@ -66,7 +67,7 @@ function materialListMail(estimate: Estimate, sources: Sources): Outgoing | unde
   return {
     document: materialListDocument(estimate, sources.profile),
     recipients: [{ label: 'Me', address: sources.profile.email }, ...suppliers(sources)],
-    record: (to) => logWithEstimate(estimate, 'materialList', to),
+    record: (to) => logWithEstimate(estimate, 'materialList', to, sources.profile),
   };
 }
 
@@ -90,7 +91,7 @@ function techHelpMail(job: Estimate | undefined, { profile, support, now }: Sour
     record: (to) => {
       const request = { ...newRecord(newStamp()), to };
       void helpRequests.put(request);
-      const unlogFromJob = job && logWithEstimate(job, 'techHelp', to);
+      const unlogFromJob = job && logWithEstimate(job, 'techHelp', to, profile);
       return () => {
         void helpRequests.remove(request.id);
         unlogFromJob?.();

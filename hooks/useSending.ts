@@ -43,6 +43,8 @@ export function useSending({ document, record }: Outgoing, to: string): Sending 
     const takeBack = record(address);
     const undo = (): void => {
       takeBack();
+      // The mail app was opened more than once, and Undo takes it all back.
+      if (outcome?.state === 'sent') outcome.undo();
       setOutcome(undefined);
     };
     setOutcome({ state: 'sent', undo });

@@ -9,7 +9,7 @@ export function Captioned({ look, ink, title, detail, children }: Props): ReactE
   return (
     <View className="shrink grow basis-[6rem] gap-0.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Txt look={look} ink={ink} className="shrink grow basis-[5.5rem]">
+        <Txt look={look} ink={ink} className="min-w-0 shrink grow basis-[5.5rem]">
           {title}
         </Txt>
         {children}

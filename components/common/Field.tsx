@@ -98,7 +98,8 @@ function FieldFrame(props: Omit<FieldProps, 'value'> & { isBlank: boolean }): Re
   const isMidEntry = isFocused && (keypad === 'email' || keypad === 'phone');
   const isReached = isAttempted || ((isEdited || !isBlank) && !isMidEntry);
   const problem = refusal ?? (isReached ? props.problem : undefined);
-  const restingBorder = isFocused ? 'border-accent bg-card' : 'border-edge bg-inset';
+  const idleBorder = isReadOnly ? 'border-rule bg-card' : 'border-edge bg-inset';
+  const restingBorder = isFocused ? 'border-accent bg-card' : idleBorder;
   const described = { 'aria-invalid': problem !== undefined, 'aria-describedby': problem && messageId };
 
   return (

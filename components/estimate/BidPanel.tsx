@@ -4,6 +4,7 @@ import { BID_FIELDS, figuresOf, perSquareFoot } from '@/domain/estimate/figures'
 import { moneyOrDash } from '@/domain/numbers';
 import { showArea } from '@/domain/units';
 import { editDraft } from '@/hooks/editDraft';
+import { editStep } from '@/hooks/estimateActions';
 import { useDraft } from '@/hooks/useDraft';
 import { Card } from '../common/Card';
 import { Segments } from '../common/Choices';
@@ -81,7 +82,7 @@ export function BidPanel(): ReactElement {
         <MarginRing />
       </View>
       <SplitBar />
-      <CostStrip />
+      <CostStrip onEdit={editStep} />
     </Card>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { hasUnconfirmedNumber } from '@/domain/estimate/jobNumber';
 import { withJobType } from '@/domain/estimate/lines';
-import { measuredTotal } from '@/domain/estimate/measure';
-import { JOB_TYPES, JOB_TYPE_LABELS, type Estimate } from '@/domain/estimate/schema';
-import { NUMBER_RULES, readNumber } from '@/domain/numbers';
-import { showArea, showCount } from '@/domain/units';
+import { measuredNote } from '@/domain/estimate/measure';
+import { JOB_TYPES, JOB_TYPE_LABELS } from '@/domain/estimate/schema';
 import { editDraft } from '@/hooks/editDraft';
 import { openDraft, useDraft } from '@/hooks/useDraft';
 import { Button } from '../common/Button';
@@ -23,30 +22,26 @@ const JOB_LOOKS = {
 
 const JOB_CHOICES = JOB_TYPES.map((value) => ({ value, label: JOB_TYPE_LABELS[value], ...JOB_LOOKS[value] }));
 
-function measuredHint({ sections, area }: Estimate): string | undefined {
-  if (sections.length === 0) return undefined;
-  const total = measuredTotal(sections).value;
-  if (!total) return 'The measured sections are unfinished, and not in use.';
-  const isUsed = readNumber(area, NUMBER_RULES.area).value?.eq(total);
-  return isUsed
-    ? `From ${showCount(sections.length, 'measured section')}`
-    : `Differs from the measured ${showArea(total)}.`;
-}
-
 export function JobStep(): ReactElement {
   const handle = useForm();
   const goOn = useNextStep(handle, 'job');
   const jobType = useDraft((estimate) => estimate.jobType);
-  const hint = useDraft(measuredHint);
+  const hint = useDraft(measuredNote);
+  const isNumberNew = useDraft(hasUnconfirmedNumber);
   const [isMeasuring, setMeasuring] = useState(false);
   return (
     <StepPage step="job" handle={handle}>
-      <Card>
+      <Card title="The customer">
         <DraftField name="customerName" label="Customer name" keypad="name" />
         <DraftField name="customerAddress" label="Job address" keypad="name" />
         <DraftField name="customerPhone" label="Customer phone" keypad="phone" optional />
         <DraftField name="customerEmail" label="Customer email" keypad="email" optional />
-        <DraftField name="jobNumberText" label="Job number" keypad="code" />
+        <DraftField
+          name="jobNumberText"
+          label="Job number"
+          keypad="code"
+          hint={isNumberNew ? 'Takes effect when you go on to another step' : undefined}
+        />
       </Card>
       <Card title="The work">
         <OptionCards

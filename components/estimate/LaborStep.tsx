@@ -15,7 +15,9 @@ import { StepPage, useNextStep } from './StepPage';
 export function describeLabor(estimate: Estimate): string {
   const hours = crewHoursOf(estimate);
   const rate = readLabor(estimate, 'hourlyRate').value;
-  return hours && rate ? `${showCount(hours, 'crew hour')} at ${showMoney(rate)}` : 'Crew, time and rate';
+  const other = readLabor(estimate, 'otherLabor').value;
+  const extra = other?.gt(0) ? `, plus ${showMoney(other)}` : '';
+  return hours && rate ? `${showCount(hours, 'crew hour')} at ${showMoney(rate)}${extra}` : 'Crew, time and rate';
 }
 
 function LaborWorking(): ReactElement {

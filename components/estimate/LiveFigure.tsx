@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { figuresOf, type Figures } from '@/domain/estimate/figures';
+import type { EstimateStep } from '@/domain/estimate/steps';
 import { moneyOrDash } from '@/domain/numbers';
 import { useDraft } from '@/hooks/useDraft';
 import { FigureStrip } from '../common/FigureStrip';
@@ -12,25 +13,33 @@ export function LiveFigure({ show, ...rest }: Omit<ReadoutProps, 'text'> & { sho
   return <Readout usual="$99,999.99" {...rest} text={useDraft((estimate) => show(figuresOf(estimate)))} />;
 }
 
-export function LiveStrip({ figures }: { figures: { label: string; show: Show; testID?: string }[] }): ReactElement {
+type StripFigure = { label: string; show: Show; testID?: string; onPress?: () => void };
+
+export function LiveStrip({ figures }: { figures: StripFigure[] }): ReactElement {
   return (
     <FigureStrip
-      figures={figures.map(({ label, ...figure }) => ({
+      figures={figures.map(({ label, onPress, ...figure }) => ({
         label,
+        onPress,
         value: <LiveFigure {...figure} look="label" className="text-center" spreads />,
       }))}
     />
   );
 }
 
-const COSTS = (
-  [
-    ['material', 'Material'],
-    ['labor', 'Labor'],
-    ['cost', 'Total cost'],
-  ] as const
-).map(([name, label]) => ({ label, testID: `figure-${name}`, show: (figures: Figures) => moneyOrDash(figures[name]) }));
+const COSTS = [
+  ['material', 'Material', 'mixes'],
+  ['labor', 'Labor', 'labor'],
+  ['cost', 'Total cost'],
+] as const;
 
-export function CostStrip(): ReactElement {
-  return <LiveStrip figures={COSTS} />;
+/** With `onEdit`, a cost leads to the step that it comes from. */
+export function CostStrip({ onEdit }: { onEdit?: (step: EstimateStep) => void }): ReactElement {
+  const costs = COSTS.map(([name, label, step]) => ({
+    label,
+    testID: `figure-${name}`,
+    show: (figures: Figures) => moneyOrDash(figures[name]),
+    onPress: onEdit && step && (() => onEdit(step)),
+  }));
+  return <LiveStrip figures={costs} />;
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { measureSection, measuredTotal } from '@/domain/estimate/measure';
+import { useState, type ReactElement } from 'react';
+import { measureSection, measuredTotal, usesMeasuredArea } from '@/domain/estimate/measure';
 import { MOST_ENTRIES } from '@/domain/estimate/schema';
 import { isReadOnly } from '@/domain/estimate/status';
 import { showArea } from '@/domain/units';
@@ -47,13 +47,22 @@ export function MeasureSheet({ onClose }: { onClose: () => void }): ReactElement
   const isLocked = useDraft(isReadOnly);
   const ids = useDraftList((estimate) => sectionsOf(estimate).map(({ id }) => id));
   const isFull = ids.length >= MOST_ENTRIES;
+  const [isFollowed] = useState(() => usesMeasuredArea(openDraft()) || openDraft().area.trim() === '');
+
+  /** An area that came from the sections follows them, however the sheet is closed. */
+  function close(): void {
+    const total = measuredTotal(openDraft().sections).value;
+    if (isFollowed && total && !usesMeasuredArea(openDraft())) editDraft({ area: total.toFixed() });
+    onClose();
+  }
+
   return (
     <Sheet
       tall
       title="Measure"
       subtitle={<RunningTotal />}
-      onClose={onClose}
-      footer={(close) => <TotalFooter handle={handle} close={close} />}
+      onClose={close}
+      footer={(slideAway) => <TotalFooter handle={handle} close={slideAway} />}
     >
       <Form handle={handle} readOnly={isLocked}>
         {ids.map((id, index) => (

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Estimate } from '@/domain/estimate/schema';
-import { STEP_LABELS, firstUnfinishedStep, type EstimateStep } from '@/domain/estimate/steps';
+import { STEP_LABELS, firstUnfinishedStep, stepHoldup, type EstimateStep } from '@/domain/estimate/steps';
 import {
   confirmAndDelete,
-  createProductOrder,
   duplicate,
   emailEstimate,
   emailMaterialList,
@@ -13,6 +12,7 @@ import {
   showCustomer,
 } from '@/hooks/estimateActions';
 import { leaveEstimate, pushStep } from '@/hooks/estimateRoutes';
+import { createProductOrder } from '@/hooks/orderActions';
 import { openDraft } from '@/hooks/useDraft';
 import { estimates } from '@/stores/records';
 import { Button } from '../common/Button';
@@ -33,6 +33,7 @@ const TAKEOFF_STEPS = ['job', 'mixes'] as const;
 export function PricingStep(): ReactElement {
   const handle = useForm();
   const [unfinished] = useState(() => firstUnfinishedStep(openDraft(), estimates.all(), ['job', 'mixes', 'labor']));
+  const [holdup] = useState(() => unfinished && stepHoldup(unfinished, openDraft(), estimates.all()));
   const fix = (step: EstimateStep): void => pushStep({ id: openDraft().id, step, detour: 'fix' });
 
   /** Runs the action if the steps that it draws on are done, and otherwise leads to what is missing. */
@@ -51,13 +52,13 @@ export function PricingStep(): ReactElement {
   return (
     <StepPage step="pricing" handle={handle} actions={actions}>
       {unfinished && (
-        <Notice tone="amber" title={`${STEP_LABELS[unfinished]} is unfinished`}>
+        <Notice tone="amber" title={`${STEP_LABELS[unfinished]} is unfinished`} detail={holdup}>
           <Button label="Finish it" kind="outline" compact onPress={() => fix(unfinished)} />
         </Notice>
       )}
+      <PriceMoves />
       <BidPanel />
       <Button label="Show customer" kind="outline" icon="eye-outline" onPress={whenDone(showCustomer)} />
-      <PriceMoves />
       <TargetMarginCard />
       <StepCards />
       <TermsCard isAttempted={handle.isAttempted} />
@@ -73,7 +74,10 @@ export function PricingStep(): ReactElement {
         icon="cart-outline"
         onPress={whenDone(createProductOrder, TAKEOFF_STEPS)}
       />
-      <StatusCard onDecide={(status) => whenDone((estimate) => setStatus(estimate, status))()} />
+      <StatusCard
+        onResumeOrder={whenDone(createProductOrder, TAKEOFF_STEPS)}
+        onDecide={(status) => whenDone((estimate) => setStatus(estimate, status))()}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Duplicate"

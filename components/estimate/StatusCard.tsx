@@ -7,16 +7,20 @@ import { showMoney } from '@/domain/numbers';
 import { orderedLines } from '@/domain/order';
 import { showCount } from '@/domain/units';
 import { setStatus } from '@/hooks/estimateActions';
+import { openPreview } from '@/hooks/mailRoutes';
 import { openDraft, useDraft } from '@/hooks/useDraft';
 import { orders } from '@/stores/records';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { RuledLine } from '../common/Row';
+import { Tap } from '../common/Tap';
 import { Txt } from '../common/Txt';
 
 const EMAIL_LABELS = { estimate: 'Estimate', materialList: 'Material list', techHelp: 'Tech help' };
 
-export function StatusCard({ onDecide }: { onDecide: (status: EstimateStatus) => unknown }): ReactElement {
+type Props = { onDecide: (status: EstimateStatus) => unknown; onResumeOrder: () => unknown };
+
+export function StatusCard({ onDecide, onResumeOrder }: Props): ReactElement {
   const id = useDraft((estimate) => estimate.id);
   const status = useDraft((estimate) => estimate.status);
   const emails = useDraft((estimate) => estimate.emails);
@@ -36,12 +40,13 @@ export function StatusCard({ onDecide }: { onDecide: (status: EstimateStatus) =>
           />
         ))}
         {jobOrders.map((order) => (
-          <RuledLine
-            key={order.id}
-            name="Product order"
-            detail={order.sent ? went(order.sent) : 'Not sent yet'}
-            value={showCount(orderedLines(order).length, 'product')}
-          />
+          <Tap key={order.id} onPress={order.sent ? () => openPreview('order', order.id) : onResumeOrder}>
+            <RuledLine
+              name="Product order"
+              detail={order.sent ? went(order.sent) : 'Not sent yet'}
+              value={showCount(orderedLines(order).length, 'product')}
+            />
+          </Tap>
         ))}
         {emails.length + jobOrders.length === 0 && (
           <Txt look="note" ink="muted">

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { figuresOf } from '@/domain/estimate/figures';
 import { moneyOrDash } from '@/domain/numbers';
+import { measuredNote } from '@/domain/estimate/measure';
 import { JOB_TYPE_LABELS } from '@/domain/estimate/schema';
-import type { EstimateStep } from '@/domain/estimate/steps';
 import { showQuantity, takeoffOf } from '@/domain/estimate/takeoff';
 import { showArea, showCount } from '@/domain/units';
-import { pushStep } from '@/hooks/estimateRoutes';
-import { openDraft, useDraft } from '@/hooks/useDraft';
+import { editStep } from '@/hooks/estimateActions';
+import { useDraft } from '@/hooks/useDraft';
 import { LinkCard, RuledLine } from '../common/Row';
 import { Txt } from '../common/Txt';
 import { describeLabor } from './LaborStep';
@@ -14,12 +14,13 @@ import { describeLabor } from './LaborStep';
 /** What the price is built from. Each card leads to its step, which leads back in one tap. */
 export function StepCards(): ReactElement {
   const takeoff = useDraft(takeoffOf);
-  const job = useDraft(({ jobType, customerAddress }) =>
-    [JOB_TYPE_LABELS[jobType], customerAddress.trim()].filter(Boolean).join('\n'),
+  const job = useDraft((estimate) =>
+    [JOB_TYPE_LABELS[estimate.jobType], estimate.customerAddress.trim(), measuredNote(estimate)]
+      .filter(Boolean)
+      .join('\n'),
   );
   const labor = useDraft(describeLabor);
   const laborCost = useDraft((estimate) => moneyOrDash(figuresOf(estimate).labor));
-  const edit = (step: EstimateStep) => (): void => pushStep({ id: openDraft().id, step, detour: 'edit' });
   const lines = takeoff.lines.map((worked) => (
     <RuledLine
       key={worked.line.product.id}
@@ -30,7 +31,7 @@ export function StepCards(): ReactElement {
   ));
   return (
     <>
-      <LinkCard icon="location-outline" title="Job" detail={job} onPress={edit('job')}>
+      <LinkCard icon="location-outline" title="Job" detail={job} onPress={() => editStep('job')}>
         <Txt look="amount">{takeoff.area ? showArea(takeoff.area) : '—'}</Txt>
       </LinkCard>
       <LinkCard
@@ -38,11 +39,11 @@ export function StepCards(): ReactElement {
         title="Materials"
         detail={lines.length > 0 ? showCount(lines.length, 'product') : 'None picked'}
         lines={lines.length > 0 && lines}
-        onPress={edit('mixes')}
+        onPress={() => editStep('mixes')}
       >
         <Txt look="amount">{moneyOrDash(takeoff.cost)}</Txt>
       </LinkCard>
-      <LinkCard icon="people-outline" title="Labor" detail={labor} onPress={edit('labor')}>
+      <LinkCard icon="people-outline" title="Labor" detail={labor} onPress={() => editStep('labor')}>
         <Txt look="amount">{laborCost}</Txt>
       </LinkCard>
     </>

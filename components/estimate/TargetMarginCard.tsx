@@ -40,6 +40,10 @@ export function TargetMarginCard(): ReactElement {
   );
   return (
     <Card>
+      <LiveStrip figures={YARDSTICKS} />
+      <Txt look="detail" ink="muted">
+        Margin is profit as a share of the bid. Markup is profit as a share of cost.
+      </Txt>
       <Field
         name="targetMargin"
         label="Target margin"
@@ -51,10 +55,6 @@ export function TargetMarginCard(): ReactElement {
         onChange={setTarget}
       />
       {target.trim() !== '' && <Suggestion target={target} />}
-      <LiveStrip figures={YARDSTICKS} />
-      <Txt look="detail" ink="muted">
-        Margin is profit as a share of the bid. Markup is profit as a share of cost.
-      </Txt>
     </Card>
   );
 }

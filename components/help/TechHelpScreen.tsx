@@ -68,16 +68,16 @@ export function TechHelpScreen(): ReactElement {
           title="Write to support"
           detail={last ? `Last request: ${showInstant(last.createdAt)}` : 'Your details are filled in.'}
         />
-        <Button label="Email" icon="mail-outline" onPress={() => openPreview('techHelp', jobId)} />
         {archive.length > 0 && <FieldLabel label="Link a job" optional />}
         <Shortlist
           items={archive}
           searchLabel="Search jobs"
           search={searchArchive}
-          most={4}
+          most={3}
           isKept={({ id }) => id === jobId}
           draw={jobRow}
         />
+        <Button label="Email" icon="mail-outline" onPress={() => openPreview('techHelp', jobId)} />
       </Card>
     </Page>
   );

@@ -29,7 +29,11 @@ const SHARES = [
 ] as const;
 const PREVIEW_HEADER = <PageHeader title="Email preview" />;
 
-function Outcome({ sending: { outcome, markSent, needsPaste } }: { sending: Sending }): ReactElement | null {
+function Outcome({
+  outcome,
+  markSent,
+  needsPaste,
+}: Pick<Sending, 'outcome' | 'markSent' | 'needsPaste'>): ReactElement | null {
   if (!outcome)
     return needsPaste ? (
       <Notice
@@ -69,9 +73,12 @@ function Preview({ outgoing }: { outgoing: Outgoing }): ReactElement {
   const sending = useSending(outgoing, to);
   const known = recipients.filter(({ address }) => address);
   const isSample = known.some((recipient) => recipient.isSample && recipient.address === to);
+  // A copy may go out with no address at all, such as on paper. A mistyped one would be logged as none.
+  const markSent = (): unknown =>
+    (to.trim() === '' || handle.passes({ to: sending.addressProblem })) && sending.markSent();
   const footer = (
     <>
-      <Outcome sending={sending} />
+      <Outcome {...sending} markSent={markSent} />
       <Button
         label="Open in mail app"
         icon="mail-outline"

@@ -1,12 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { showInstant } from '@/domain/dates';
+import { confirmAndDiscardOrder } from '@/hooks/orderActions';
 import { changeOrder } from '@/stores/orderBook';
 import { orders } from '@/stores/records';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { PageHeader, goBack } from '../common/PageHeader';
 import { Vacant } from '../common/Vacant';
 import { OrderEditor } from './OrderEditor';
+
+function EarlierOrder({ of: estimateId }: { of: string | null }): ReactElement | null {
+  const sent = orders.useStore(
+    ({ items }) => items.find((order) => order.estimateId === estimateId && order.sent)?.sent,
+  );
+  if (!estimateId || !sent) return null;
+  return (
+    <Notice
+      tone="amber"
+      title="This job was already ordered"
+      detail={`An order went out on ${showInstant(sent.at)}. Lower these quantities to order only what is missing.`}
+    />
+  );
+}
 
 export function JobOrderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -17,8 +34,23 @@ export function JobOrderScreen(): ReactElement {
       subtitle={order?.job ? `${order.job.jobNumber} · ${order.job.customerName}` : undefined}
     />
   );
-  if (order && !order.sent)
-    return <OrderEditor header={header} order={order} onChange={(change) => changeOrder(id, change)} />;
+  if (order && !order.sent) {
+    return (
+      <OrderEditor
+        header={header}
+        order={order}
+        onChange={(change) => changeOrder(id, change)}
+        above={<EarlierOrder of={order.estimateId} />}
+      >
+        <Button
+          label="Discard order"
+          kind="destructive"
+          icon="trash-outline"
+          onPress={async () => (await confirmAndDiscardOrder(id)) && goBack()}
+        />
+      </OrderEditor>
+    );
+  }
   return (
     <Page header={header}>
       <Vacant

@@ -19,11 +19,12 @@ type Props = {
   header: ReactElement;
   order?: Order;
   onChange: ChangeOrder;
+  above?: ReactNode;
   children?: ReactNode;
 };
 
 /** The order's own lines, and every other product at a quantity of none. */
-export function OrderEditor({ header, order, onChange, children }: Props): ReactElement {
+export function OrderEditor({ header, order, onChange, above, children }: Props): ReactElement {
   const handle = useForm();
   const offered = useOffered();
   const note = useCatalogNote();
@@ -60,6 +61,7 @@ export function OrderEditor({ header, order, onChange, children }: Props): React
   );
   return (
     <Page header={header} footer={footer}>
+      {above}
       <Form handle={handle}>
         {note?.isWarning && <Notice tone="amber" title={note.title} detail={note.detail} />}
         <Card title={order?.job ? 'From the material list' : 'Products'}>

@@ -26,7 +26,8 @@ function QuestionDialog(): ReactElement | null {
   return (
     <Overlay label={title} onDismiss={() => answer(false)}>
       <View className="flex-1 items-center justify-center p-6" style={{ backgroundColor: SCRIM }}>
-        <View className="w-full max-w-[400px] gap-2 rounded-24 bg-card p-5">
+        {/* It takes the focus itself, so that a space or Enter that was meant for a field presses neither button. */}
+        <View tabIndex={-1} className="w-full max-w-[400px] gap-2 rounded-24 bg-card p-5 outline-none">
           <Txt look="heading" level={1}>
             {title}
           </Txt>

@@ -54,7 +54,12 @@ export function customerEstimateDocument(offer: CustomerOffer, profile: ProfileF
         heading: 'To approve',
         text: `Reply with “Approved” to ${profile.email}, and we will call to set a date. Questions? Call ${profile.contactName} at ${profile.phone}.`,
       },
-      { kind: 'prose', look: 'finePrint', heading: 'Terms and disclaimer', text: profile.disclaimer },
+      {
+        kind: 'prose',
+        look: 'finePrint',
+        heading: 'Terms and disclaimer',
+        text: offer.settledTerms ?? profile.disclaimer,
+      },
     ],
     signatures: ['Customer signature', 'Date'],
   };

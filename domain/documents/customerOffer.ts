@@ -1,8 +1,8 @@
 import { CATEGORY_LABELS } from '../catalog/schemas';
-import { dayAfter, localDay } from '../dates';
 import { readDeposit } from '../estimate/deposit';
 import { bidOf, readBidAmount } from '../estimate/figures';
 import { JOB_TYPE_LABELS, type Estimate } from '../estimate/schema';
+import { isReadOnly, lastValidDay } from '../estimate/status';
 import { NUMBER_RULES, readNumber, showMoney, showNumber } from '../numbers';
 import { readEmail } from '../text';
 import { showArea, showCount } from '../units';
@@ -20,6 +20,8 @@ export type CustomerOffer = {
   area: string;
   finishes: { name: string; kind: string; coats?: string }[];
   scopeNotes: string;
+  /** The terms that the customer answered, which a later change to the profile does not alter. */
+  settledTerms?: string;
   rate?: string;
   price: string;
   deposit?: { percent?: string; amount: string; balance: string };
@@ -28,18 +30,18 @@ export type CustomerOffer = {
 /** Undefined while anything that the customer would see is unreadable. */
 export function customerOfferOf(estimate: Estimate, now: Date): CustomerOffer | undefined {
   const area = readNumber(estimate.area, NUMBER_RULES.area).value;
-  const validDays = readNumber(estimate.validDays, NUMBER_RULES.validDays).value;
+  const validUntil = lastValidDay(estimate, now);
   const amount = readBidAmount(estimate).value;
   const bid = bidOf(estimate);
   const deposit = readDeposit(estimate).value;
-  if (!area || !validDays || !amount || !bid || deposit === undefined) return undefined;
+  if (!area || !validUntil || !amount || !bid || deposit === undefined) return undefined;
 
   // "Other" is primer, lath and rentals: the means of the job, and no part of its finish.
   const finishes = estimate.lines.filter((line) => line.product.category !== 'other');
   return {
     jobNumber: estimate.jobNumber,
     day: estimate.day,
-    validUntil: dayAfter(estimate.issuedOn ?? localDay(now), validDays.toNumber()),
+    validUntil,
     customer: {
       name: estimate.customerName.trim(),
       address: estimate.customerAddress.trim(),
@@ -54,6 +56,7 @@ export function customerOfferOf(estimate: Estimate, now: Date): CustomerOffer | 
       coats: basis === 'area' ? showCount(coats, 'coat') : undefined,
     })),
     scopeNotes: estimate.scopeNotes,
+    settledTerms: isReadOnly(estimate) ? estimate.issuedTerms : undefined,
     rate: estimate.bidMode === 'perSqFt' ? showMoney(amount) : undefined,
     price: showMoney(bid),
     deposit: deposit

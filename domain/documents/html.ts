@@ -35,9 +35,9 @@ function blockHtml(block: Block, ink: Inks): string {
       const head = `padding:6px 12px;border-bottom:2px solid ${ink.navy};${caps(ink.slate)}`;
       const rows = block.rows.map(
         ({ name, detail, value }) =>
-          `<tr style="${WHOLE}"><td style="${ruled}"><b style="color:${ink.title}">${escape(name)}</b>${detail ? ` <span style="font-size:12px;color:${ink.slate}">&middot; ${escape(detail)}</span>` : ''}</td><td align="right" valign="top" style="${ruled};font-weight:600">${escape(value)}</td></tr>`,
+          `<tr style="${WHOLE}"><td style="${ruled}"><b style="color:${ink.title}">${escape(name)}</b>${detail ? ` <span style="font-size:12px;color:${ink.slate}">&middot; ${escape(detail)}</span>` : ''}</td><td align="right" valign="top" style="${ruled};font-weight:600;word-break:normal">${escape(value)}</td></tr>`,
       );
-      return `<table width="100%" cellpadding="0" cellspacing="0" style="border-collapse:collapse;margin-top:14px"><thead><tr><th align="left" style="${head}">${escape(block.heading)}</th><th align="right" width="28%" style="${head}">${escape(block.valueHeading)}</th></tr></thead><tbody>${rows.join('')}</tbody></table>`;
+      return `<table width="100%" cellpadding="0" cellspacing="0" style="border-collapse:collapse;margin-top:14px"><thead><tr><th align="left" style="${head}">${escape(block.heading)}</th><th align="right" width="34%" style="${head}">${escape(block.valueHeading)}</th></tr></thead><tbody>${rows.join('')}</tbody></table>`;
     }
     case 'amounts': {
       const total = `padding:10px 12px;background:${ink.tint};font-size:18px;font-weight:800;color:${ink.navy}`;
@@ -45,7 +45,7 @@ function blockHtml(block: Block, ink: Inks): string {
         const style = isTotal ? total : ruled;
         return `<tr><td style="${style}">${escape(label)}</td><td align="right" style="${style}">${escape(value)}</td></tr>`;
       });
-      return `<div style="${WHOLE}"><table ${LAYOUT}>${rows.join('')}</table></div>`;
+      return `<div style="margin-top:14px;${WHOLE}"><table ${LAYOUT}>${rows.join('')}</table></div>`;
     }
     case 'prose': {
       const box =

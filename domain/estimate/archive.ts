@@ -4,8 +4,9 @@ import { readLabor } from './figures';
 import type { Estimate, EstimateStatus } from './schema';
 
 // Folding costs far more than matching, so it is done once for each estimate and not for each search.
-export const searchTextOf = remembered(({ customerName, customerAddress, jobNumber }: Estimate): string =>
-  foldForSearch(`${customerName}\n${customerAddress}\n${jobNumber}`),
+export const searchTextOf = remembered(
+  ({ customerName, customerAddress, jobNumber, jobNumberText }: Estimate): string =>
+    foldForSearch(`${customerName}\n${customerAddress}\n${jobNumber}\n${jobNumberText}`),
 );
 
 export function searchArchive(archive: Estimate[], query: string, status?: EstimateStatus): Estimate[] {

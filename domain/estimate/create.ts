@@ -1,6 +1,7 @@
 import { localDay } from '../dates';
 import { newRecord, type Stamp } from '../stamp';
 import type { Estimate } from './schema';
+import { AS_DRAFT } from './status';
 
 type Start = Stamp & { jobNumber: string };
 
@@ -16,8 +17,7 @@ function newDraft(
     day: localDay(now),
     jobNumber,
     jobNumberText: jobNumber,
-    status: 'draft',
-    issuedOn: null,
+    ...AS_DRAFT,
     emails: [],
   };
 }

@@ -1,5 +1,7 @@
 import { isMix, type Offered } from '../catalog/offered';
 import { PRODUCT_CATEGORIES } from '../catalog/schemas';
+import { showMoney } from '../numbers';
+import { showArea } from '../units';
 import type { Estimate, JobType, Line } from './schema';
 import { coverageOf, priceOf } from './takeoff';
 
@@ -56,12 +58,23 @@ function todaysCopy(line: Line, offered: Offered[]): Offered | undefined {
   return offered.find(({ id, category }) => id === line.product.id && category === line.product.category);
 }
 
-export type PriceMove = { line: Line; today: Offered };
+export type PriceMove = { line: Line; today: Offered; change: string };
 
+/** What the catalog can change in a product, each as it is shown. */
+const PRODUCT_FACTS = [
+  ({ listPrice }: Offered) => showMoney(listPrice),
+  ({ unit }: Offered) => `per ${unit}`,
+  ({ coverageSqFtPerUnit }: Offered) => (coverageSqFtPerUnit ? showArea(coverageSqFtPerUnit) : 'no coverage'),
+];
+
+/** The lines whose product now has another price, unit or coverage. Any of those changes what the job costs. */
 export function priceMoves(lines: Line[], offered: Offered[]): PriceMove[] {
   return lines.flatMap((line) => {
     const today = todaysCopy(line, offered);
-    return today && today.listPrice !== line.product.listPrice ? [{ line, today }] : [];
+    if (!today) return [];
+    const moved = PRODUCT_FACTS.filter((show) => show(line.product) !== show(today));
+    const change = moved.map((show) => `${show(line.product)} to ${show(today)}`).join(', ');
+    return change ? [{ line, today, change }] : [];
   });
 }
 

@@ -3,8 +3,8 @@ import { divider, NUMBER_RULES, readNumber, sumOf } from '../numbers';
 import { accepted, firstProblem, refused, type Problems, type Reading } from '../reading';
 import { remembered } from '../remembered';
 import { readText } from '../text';
-import { showArea } from '../units';
-import type { MeasuredSection, Shape } from './schema';
+import { showArea, showCount } from '../units';
+import type { Estimate, MeasuredSection, Shape } from './schema';
 
 /** One measurement of a shape, typed in one field or in two: `lengthFeet` and `lengthInches`. */
 export type Dimension = { name: string; label: string; parts: ('Feet' | 'Inches' | 'Count')[] };
@@ -91,3 +91,20 @@ export const measuredTotal = remembered((sections: MeasuredSection[]): Reading<B
   const { problem } = readNumber(total.toFixed(), NUMBER_RULES.area);
   return problem ? refused(`The total is ${showArea(total)}. ${problem}`) : accepted(total);
 });
+
+/** Whether the square footage is the measured total. */
+export function usesMeasuredArea({ sections, area }: Estimate): boolean {
+  const total = measuredTotal(sections).value;
+  return Boolean(total && readNumber(area, NUMBER_RULES.area).value?.eq(total));
+}
+
+/** How the square footage stands to the measured sections, if there are any. */
+export function measuredNote(estimate: Estimate): string | undefined {
+  const { sections } = estimate;
+  if (sections.length === 0) return undefined;
+  if (usesMeasuredArea(estimate)) return `From ${showCount(sections.length, 'measured section')}`;
+  const total = measuredTotal(sections).value;
+  return total
+    ? `Differs from the measured ${showArea(total)}`
+    : 'The measured sections are unfinished, and not in use';
+}

@@ -50,6 +50,8 @@ export const estimateSchema = z.object({
   day: z.iso.date(),
   /** The day that it stopped being a draft, from which its validity counts. */
   issuedOn: z.nullable(z.iso.date()),
+  /** The disclaimer that it last went out with, which an approved or declined estimate keeps. */
+  issuedTerms: z.optional(z.string()),
   /** Its own, unique number. What is in the field becomes its own only once confirmed. */
   jobNumber: z.string(),
   jobNumberText: typed,

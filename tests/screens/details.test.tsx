@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { estimates } from '@/stores/records';
 import { anEstimate, PROFILE } from '../fixtures';
 import { fill, openApp, settle, tap } from './phone';
@@ -46,4 +47,14 @@ test('a double tap acts once, also when its second half lands on the next screen
   touch('Vertical overlay', 'radio');
   await settle();
   expect(estimates.all().map(({ jobType }) => jobType)).toEqual(['horizontal', 'horizontal']);
+});
+
+test('Undo returns to draft however often the mail app was opened', async () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openApp('/estimate/patio/pricing', WITH_DRAFT);
+  await tap('Email Estimate');
+  await tap('Open in mail app');
+  await tap('Open in mail app');
+  await tap('Undo');
+  expect(estimates.all()).toMatchObject([{ status: 'draft', issuedOn: null, emails: [] }]);
 });
