@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Block, MailDocument } from '@/domain/documents/model';
 import { Card } from '../common/Card';
+import { Readout } from '../common/Readout';
 import { RuledLine } from '../common/Row';
 import { Txt } from '../common/Txt';
 
@@ -40,9 +41,12 @@ function BlockView({ block }: { block: Block }): ReactElement {
           <Txt look={total ? 'label' : 'note'} ink="navy">
             {label}
           </Txt>
-          <Txt look={total ? 'figure' : 'field'} ink="navy">
-            {value}
-          </Txt>
+          <Readout
+            look={total ? 'figure' : 'field'}
+            ink="navy"
+            className="shrink grow basis-[7rem] text-right"
+            text={value}
+          />
         </View>
       ))}
     </View>

@@ -14,6 +14,12 @@ export async function tour(page, url, look) {
   await app.tap('Home', 'tab');
   await app.priceJob({ 'Square footage': '1,850' });
   await look('pricing');
+  await app.tap('Flat fee', 'radio');
+  await app.fill({ 'Flat fee amount': '99,999,999.99' });
+  await look('largest-bid');
+  await app.fill({ 'Flat fee amount': '0.01' });
+  await look('smallest-bid');
+  await app.tap('Per sq ft', 'radio');
   await app.fill({ 'Target margin': '35' });
   await app.tap(/^Scope and terms/);
   await app.fill({ 'Notes for the customer': 'Ashlar slate pattern in warm gray.', Deposit: '25' });
