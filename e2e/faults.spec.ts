@@ -112,6 +112,9 @@ test('two tabs on one estimate keep each other’s edits, and follow its deletio
   await app.fill({ 'Price per sq ft': '7' });
   await other.tap('Next: Pricing');
   await other.figures({ labor: '$720.00', bid: '$3,500.00' });
+  await other.fill({ 'Target margin': '50' });
+  await other.tap('Use this price');
+  for (const tab of [app, other]) await expect(tab.field('Price per sq ft')).toHaveValue('6.40');
   await other.tap('Delete');
   await other.tap('Delete');
   await app.sees('This estimate isn’t here');

@@ -20,6 +20,7 @@ test('the estimate goes out with the last price typed, no costs, and becomes sen
   await app.fill({ 'Price per sq ft': '8' });
   await app.sees('Edit a sent estimate?');
   await app.control('Cancel').press('Enter');
+  await expect(app.field('Price per sq ft')).toHaveValue('7.00');
   await app.figures({ bid: '$3,500.00' });
 });
 

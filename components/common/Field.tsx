@@ -1,11 +1,12 @@
-import { createContext, memo, use, useCallback, useId, useRef, useState } from 'react';
-import type { ComponentProps, ComponentType, ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { memo, useCallback, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { palette } from '@/constants/tokens';
 import { Bulkhead } from './Bulkhead';
 import { useAttempted, useFormStop, useReadOnly } from './Form';
+import { TypedContext } from './inputContexts';
 import { ProblemText } from './ProblemText';
 import { Txt } from './Txt';
+import { TypedInput } from './TypedInput';
 
 const KEYPADS = {
   text: { autoCapitalize: 'sentences' },
@@ -27,11 +28,6 @@ const KEYPADS = {
 
 // Text a little over its limit is kept, to be trimmed. A paste far past it would not fit in the device's storage.
 const MOST_KEPT = { oneLine: 2000, long: 50_000 };
-
-export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
-
-/** A sheet needs its own input to keep clear of the keyboard. */
-export const InputContext = createContext<{ Input: InputComponent }>({ Input: TextInput });
 
 export type FieldProps = {
   name: string;
@@ -57,8 +53,6 @@ export type FieldProps = {
 /** The props of a field that reads and changes its own text, by its name. */
 export type BoundFieldProps<Name extends string> = Omit<FieldProps, 'value' | 'onChange' | 'problem'> & { name: Name };
 
-const TypedContext = createContext('');
-
 /** The text goes round the frame, so that a keystroke redraws only the input. */
 export function Field({ value, ...frame }: FieldProps): ReactElement {
   return (
@@ -66,11 +60,6 @@ export function Field({ value, ...frame }: FieldProps): ReactElement {
       <SteadyFrame {...frame} isBlank={value === ''} />
     </TypedContext>
   );
-}
-
-function TypedInput(props: ComponentProps<InputComponent>): ReactElement {
-  const host = use(InputContext);
-  return <host.Input {...props} value={use(TypedContext)} />;
 }
 
 function FieldFrame(props: Omit<FieldProps, 'value'> & { isBlank: boolean }): ReactElement {

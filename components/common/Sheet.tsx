@@ -4,10 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SCRIM } from '@/constants/tokens';
 import { IconButton } from './Button';
-import { InputContext } from './Field';
 import { Overlay } from './Overlay';
 import { PageFooter } from './Page';
-import { SHEET_EXIT_MS, SheetInput } from './sheetPlatform';
+import { SHEET_EXIT_MS, SheetFields } from './sheetPlatform';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -24,7 +23,6 @@ type Props = {
 
 const SLIDE = { duration: 180 };
 const TALL = ['94%'];
-const INPUT_HOST = { Input: SheetInput };
 
 function Handle(): ReactElement {
   return (
@@ -85,7 +83,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
           accessibilityRole="none"
           accessibilityLabel={null}
         >
-          <InputContext value={INPUT_HOST}>
+          <SheetFields>
             <View className="flex-1 bg-card">
               {tall && heading}
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -95,7 +93,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
               </BottomSheetScrollView>
               {tall && buttons}
             </View>
-          </InputContext>
+          </SheetFields>
         </BottomSheet>
       </View>
     </Overlay>

@@ -45,6 +45,7 @@ function Profit(): ReactElement {
       <LiveFigure
         testID="figure-profit"
         look="figure"
+        usual="-$99,999.99"
         ink={isLoss ? 'red' : 'title'}
         className="shrink grow basis-[5rem] text-right"
         show={({ profit }) => moneyOrDash(profit)}
