@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { version } from '../package.json';
 import { contractorAt, test } from './support/app';
 
 test('the archive searches, deletes, and never suggests a deleted number', async ({ app, page }) => {
@@ -72,6 +73,7 @@ test('a backup restores on a fresh install, and a foreign file is refused', asyn
   await app.priceJob();
   await app.tap('Close estimate');
   await app.tap('Settings');
+  await app.sees(`Version ${version}`);
   const download = page.waitForEvent('download');
   await app.tap('Save a backup');
   const fresh = await browser.newPage();

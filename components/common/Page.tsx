@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardFrame, type KeyboardFrameProps } from './KeyboardFrame';
 import { RevealContext } from './revealContext';
 
-export const COLUMN = 'w-full max-w-column self-center';
+export const COLUMN = 'w-full max-w-column self-center web:mx-auto';
 
 /** How far below the top of the page a revealed message stands, so that its heading shows too. */
 const HEADROOM = 96;

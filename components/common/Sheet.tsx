@@ -6,7 +6,7 @@ import { COLUMN_WIDTH, SCRIM } from '@/constants/tokens';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { PageFooter } from './Page';
-import { SHEET_EXIT_MS, SheetFields } from './sheetPlatform';
+import { SHEET_EXIT_MS, SHEET_FLOW, SheetFields } from './sheetPlatform';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -86,7 +86,11 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
           <SheetFields>
             <View className="flex-1 bg-card">
               {tall && heading}
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                style={SHEET_FLOW}
+                contentContainerStyle={SHEET_FLOW}
+              >
                 {!tall && heading}
                 <View className="gap-3 px-4 pb-4">{children}</View>
                 {!tall && buttons}

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { InputContext, type InputComponent } from './inputContexts';
 
 cssInterop(BottomSheetTextInput, { className: 'style' });
@@ -14,3 +15,5 @@ export function SheetFields({ children }: { children: ReactNode }): ReactElement
 
 /** Long enough for the sheet to slide away before it is removed. */
 export const SHEET_EXIT_MS: number = 180;
+
+export const SHEET_FLOW: ViewStyle = {};

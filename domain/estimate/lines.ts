@@ -61,10 +61,10 @@ function todaysCopy(line: Line, offered: Offered[]): Offered | undefined {
 export type PriceMove = { line: Line; today: Offered; change: string };
 
 /** What the catalog can change in a product, each as it is shown. */
-const PRODUCT_FACTS = [
-  ({ listPrice }: Offered) => showMoney(listPrice),
-  ({ unit }: Offered) => `per ${unit}`,
-  ({ coverageSqFtPerUnit }: Offered) => (coverageSqFtPerUnit ? showArea(coverageSqFtPerUnit) : 'no coverage'),
+const PRODUCT_FACTS: [keyof Offered, (product: Offered) => string][] = [
+  ['listPrice', ({ listPrice }) => showMoney(listPrice)],
+  ['unit', ({ unit }) => `per ${unit}`],
+  ['coverageSqFtPerUnit', ({ coverageSqFtPerUnit: coverage }) => (coverage ? showArea(coverage) : 'no coverage')],
 ];
 
 /** The lines whose product now has another price, unit or coverage. Any of those changes what the job costs. */
@@ -72,8 +72,8 @@ export function priceMoves(lines: Line[], offered: Offered[]): PriceMove[] {
   return lines.flatMap((line) => {
     const today = todaysCopy(line, offered);
     if (!today) return [];
-    const moved = PRODUCT_FACTS.filter((show) => show(line.product) !== show(today));
-    const change = moved.map((show) => `${show(line.product)} to ${show(today)}`).join(', ');
+    const moved = PRODUCT_FACTS.filter(([fact]) => line.product[fact] !== today[fact]);
+    const change = moved.map(([, show]) => `${show(line.product)} to ${show(today)}`).join(', ');
     return change ? [{ line, today, change }] : [];
   });
 }
