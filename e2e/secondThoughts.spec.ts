@@ -146,7 +146,7 @@ test('a new phone is offered the backup’s profile over the one just typed', as
   await setDisclaimer(app, 'Our own terms');
   const download = page.waitForEvent('download');
   await app.tap('Save a backup');
-  const fresh = await browser.newPage();
+  const fresh = await browser.newPage({ viewport: { width: 360, height: 640 } });
   const other = contractorAt(fresh);
   await fresh.goto(server.url);
   await other.saveProfile();
@@ -154,6 +154,8 @@ test('a new phone is offered the backup’s profile over the one just typed', as
   const chooser = fresh.waitForEvent('filechooser');
   await other.tap('Restore a backup');
   await (await chooser).setFiles(await (await download).path());
+  await expect(fresh.getByText('Backup restored')).toBeInViewport({ ratio: 1 });
+  await expect(other.control('Use the backup’s profile')).toBeInViewport({ ratio: 1 });
   await other.tap('Use the backup’s profile');
   await other.tap(/^Profile/);
   await expect(other.field('Disclaimer')).toHaveValue('Our own terms');
