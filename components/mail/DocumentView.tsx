@@ -44,7 +44,7 @@ function BlockView({ block }: { block: Block }): ReactElement {
           <Readout
             look={total ? 'figure' : 'field'}
             ink="navy"
-            className="shrink grow basis-[7rem] text-right"
+            className="shrink grow basis-[6rem] text-right"
             text={value}
           />
         </View>

@@ -46,7 +46,8 @@ export function productsMatching(products: Offered[], query: string): Offered[] 
 /** "$40.00 per bag · 50 sq ft" */
 export function describeProduct({ listPrice, unit, coverageSqFtPerUnit }: CustomFacts): string {
   const price = `${showMoney(listPrice)} per ${unit}`;
-  return coverageSqFtPerUnit === null ? price : `${price} · ${showArea(coverageSqFtPerUnit)}`;
+  if (coverageSqFtPerUnit === null) return price;
+  return `${price} · ${showArea(coverageSqFtPerUnit).replace(/ /g, '\u00a0')}`;
 }
 
 export function customFormOf(product: CustomFacts): ProductForm {

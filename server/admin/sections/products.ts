@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { Context, Hono } from 'hono';
 import { html } from 'hono/html';
+import { describeProduct } from '../../../domain/catalog/offered';
 import { productFormOf, readProductForm, type ProductForm } from '../../../domain/catalog/productForm';
 import { CATEGORY_LABELS, PRODUCT_CATEGORIES } from '../../../domain/catalog/schemas';
-import { showMoney, showNumber } from '../../../domain/numbers';
 import { findProducts, listProducts } from '../../db/lists';
 import type { Db } from '../../db/open';
 import { recordsOf, type Facts } from '../../db/records';
@@ -46,13 +46,12 @@ function productEditor(db: Db): Editor<Facts<ProductRow>, keyof ProductForm | 'c
 }
 
 function productRow(product: ProductRow, query: string): Markup {
-  const { id, name, category, unit, listPrice, coverageSqFtPerUnit, active, sample } = product;
-  const figures = `${showMoney(listPrice)} per ${unit} · ${showNumber(coverageSqFtPerUnit)}\u00a0sq\u00a0ft`;
+  const { id, name, category, active, sample } = product;
   const [step, label] = active ? ['retire', 'Retire'] : ['restore', 'Bring back'];
   return listRow({
     href: `${PATH}/${id}`,
     title: active ? name : `${name} (retired)`,
-    detail: `${CATEGORY_LABELS[category]} · ${figures}`,
+    detail: `${CATEGORY_LABELS[category]} · ${describeProduct(product)}`,
     sample,
     tail: rowButton({ id: `active-${id}`, action: `${PATH}/${id}/${step}${query}`, label, name: `${label} ${name}` }),
   });
