@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
+import { dependencies } from '../package.json';
 import { runExpo } from './expo';
 
 const WEB = 'dist/web';
@@ -51,7 +52,8 @@ async function main(): Promise<void> {
     entryPoints: ['server/cli.ts'],
     outfile: 'dist/cli.mjs',
     bundle: true,
-    packages: 'external',
+    // An installed server has only these, so anything else that it imports is bundled.
+    external: Object.keys(dependencies),
     platform: 'node',
     format: 'esm',
     target: 'node20',
